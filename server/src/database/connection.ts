@@ -1,0 +1,36 @@
+import type { Instant } from '@plant-safety/domain/time/instant';
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { Pool, TypeOverrides, types } from 'pg';
+import type { Logger } from 'pino';
+import type { Database, Tables } from './tables';
+
+const POOL_SIZE = 16;
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+/** Converts `2027-01-12 02:00:00.5+00` without constructing a Date, which dominates the cost of a list. */
+function parseInstant(text: string): Instant {
+  const milliseconds = text.slice(20, -3).padEnd(3, '0').slice(0, 3);
+  return `${text.slice(0, 10)}T${text.slice(11, 19)}.${milliseconds}Z`;
+}
+
+export function connectDatabase(databaseUrl: string, logger: Logger): Database {
+  const typeParsers = new TypeOverrides();
+  typeParsers.setTypeParser(types.builtins.TIMESTAMPTZ, parseInstant);
+  typeParsers.setTypeParser(types.builtins.DATE, String);
+  typeParsers.setTypeParser(types.builtins.INT8, Number);
+  typeParsers.setTypeParser(types.builtins.NUMERIC, Number);
+
+  const pool = new Pool({
+    connectionString: databaseUrl,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off',
+    types: typeParsers,
+  });
+  // Without listeners, a PostgreSQL restart would terminate the process.
+  const logConnectionError = (error: Error): void => logger.warn(`database connection failed: ${error.message}`);
+  pool.on('error', logConnectionError);
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+
+  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin()] });
+}

@@ -1,0 +1,33 @@
+import type { Instant } from '@plant-safety/domain/time/instant';
+import type { User } from '@plant-safety/domain/users/user-schema';
+import { sql } from 'kysely';
+import type { Transaction } from './tables';
+
+/** A transaction of a request or a job, which row-level security limits to one plant. */
+export interface PlantContext {
+  transaction: Transaction;
+  plantId: string;
+  /** Null in a job. */
+  actor: User | null;
+  now: Instant;
+  /** The request's idempotency key, or a random id. */
+  commandId: string;
+}
+
+export interface RequestContext extends PlantContext {
+  actor: User;
+}
+
+/** A transaction as the table owner, for the requests that a user without a plant can make. */
+export type AccountContext = Omit<RequestContext, 'plantId'>;
+
+/** Switches the rest of the transaction from the table owner to the application role. */
+export async function enterPlantScope({ transaction, plantId, actor }: PlantContext): Promise<void> {
+  await sql`
+    select
+      set_config('role', 'plant_safety_app', true),
+      set_config('app.plant_id', ${plantId}, true),
+      set_config('app.user_id', ${actor?.id ?? ''}, true),
+      set_config('app.roles', ${actor?.roles.join() ?? 'job'}, true)
+  `.execute(transaction);
+}

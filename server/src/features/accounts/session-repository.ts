@@ -1,0 +1,65 @@
+import type { PushToken } from '@plant-safety/domain/accounts/account-schema';
+import type { Instant } from '@plant-safety/domain/time/instant';
+import type { User } from '@plant-safety/domain/users/user-schema';
+import type { Database, Transaction } from '../../database/tables';
+import { selectUsers } from '../users/user-repository';
+
+export interface StoredSession {
+  tokenHash: string;
+  lastUsedAt: Instant;
+  user: User;
+}
+
+export async function findSession(transaction: Transaction, tokenHash: string): Promise<StoredSession | undefined> {
+  const row = await selectUsers(transaction)
+    .innerJoin('sessions', 'sessions.userId', 'users.id')
+    .select('lastUsedAt')
+    .where('tokenHash', '=', tokenHash)
+    .executeTakeFirst();
+  if (!row) return undefined;
+  const { lastUsedAt, ...user } = row;
+  return { tokenHash, lastUsedAt, user };
+}
+
+export async function insertSession(
+  transaction: Transaction,
+  { tokenHash, lastUsedAt, user }: StoredSession,
+): Promise<void> {
+  await transaction.insertInto('sessions').values({ tokenHash, lastUsedAt, userId: user.id }).execute();
+}
+
+export async function updateLastUse(database: Database, tokenHash: string, lastUsedAt: Instant): Promise<void> {
+  await database.updateTable('sessions').set({ lastUsedAt }).where('tokenHash', '=', tokenHash).execute();
+}
+
+export async function clearPushToken(transaction: Transaction, pushToken: string): Promise<void> {
+  await transaction
+    .updateTable('sessions')
+    .set({ pushProvider: null, pushToken: null })
+    .where('pushToken', '=', pushToken)
+    .execute();
+}
+
+export async function updatePushToken(
+  transaction: Transaction,
+  tokenHash: string,
+  { provider, token }: PushToken,
+): Promise<void> {
+  await transaction
+    .updateTable('sessions')
+    .set({ pushProvider: provider, pushToken: token })
+    .where('tokenHash', '=', tokenHash)
+    .execute();
+}
+
+export async function deleteSession(transaction: Transaction, tokenHash: string): Promise<void> {
+  await transaction.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
+}
+
+export async function deleteUserSessions(transaction: Transaction, userId: string): Promise<void> {
+  await transaction.deleteFrom('sessions').where('userId', '=', userId).execute();
+}
+
+export async function deleteSessionsUnusedSince(database: Database, instant: Instant): Promise<void> {
+  await database.deleteFrom('sessions').where('lastUsedAt', '<', instant).execute();
+}

@@ -1,0 +1,5 @@
+import type { Area } from '@plant-safety/domain/areas/area-schema';
+
+export interface AreaTables {
+  areas: Area;
+}

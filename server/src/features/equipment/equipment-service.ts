@@ -1,0 +1,46 @@
+import { canEditEquipment } from '@plant-safety/domain/equipment/equipment-permissions';
+import type { Equipment, EquipmentInput, EquipmentUpdate } from '@plant-safety/domain/equipment/equipment-schema';
+import { assertAllowed, assertCurrentVersion } from '@plant-safety/domain/records/record-assertions';
+import type { RequestContext } from '../../database/transaction-context';
+import { getEquipmentForUpdate, insertEquipment, updateEquipmentRow } from './equipment-repository';
+
+function assertCanEditEquipment({ actor }: RequestContext): void {
+  assertAllowed(canEditEquipment(actor), actor, 'edit equipment');
+}
+
+export async function createEquipment(context: RequestContext, input: EquipmentInput): Promise<Equipment> {
+  assertCanEditEquipment(context);
+  const equipment: Equipment = {
+    ...input,
+    id: input.id ?? context.commandId,
+    plantId: context.plantId,
+    status: input.status ?? 'running',
+    version: 1,
+    archivedAt: null,
+    createdAt: context.now,
+  };
+  await insertEquipment(context.transaction, equipment);
+  return equipment;
+}
+
+export async function updateEquipment(
+  context: RequestContext,
+  equipmentId: string,
+  input: EquipmentUpdate,
+): Promise<Equipment> {
+  assertCanEditEquipment(context);
+  const previousEquipment = await getEquipmentForUpdate(context.transaction, equipmentId);
+  assertCurrentVersion(previousEquipment, input.version);
+  const equipment = { ...previousEquipment, ...input, version: previousEquipment.version + 1 };
+  await updateEquipmentRow(context.transaction, equipment);
+  return equipment;
+}
+
+export async function archiveEquipment(context: RequestContext, equipmentId: string): Promise<Equipment> {
+  assertCanEditEquipment(context);
+  const previousEquipment = await getEquipmentForUpdate(context.transaction, equipmentId);
+  const archivedAt = previousEquipment.archivedAt ?? context.now;
+  const equipment = { ...previousEquipment, archivedAt, version: previousEquipment.version + 1 };
+  await updateEquipmentRow(context.transaction, equipment);
+  return equipment;
+}

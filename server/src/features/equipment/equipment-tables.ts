@@ -1,0 +1,5 @@
+import type { Equipment } from '@plant-safety/domain/equipment/equipment-schema';
+
+export interface EquipmentTables {
+  equipment: Equipment;
+}

@@ -1,0 +1,92 @@
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import swagger from '@fastify/swagger';
+import { NotFoundError } from '@plant-safety/domain/errors/domain-errors';
+import { IDEMPOTENCY_KEY_HEADER, SERVER_TIME_HEADER } from '@plant-safety/domain/sync/sync-protocol';
+import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
+import { jsonSchemaTransform, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { sql } from 'kysely';
+import type { ZodType } from 'zod';
+import type { Database } from '../database/tables';
+import type { ServerDependencies } from '../server-dependencies';
+import { getBearerToken } from './bearer-token';
+import { handleError } from './error-handler';
+import { getIdempotencyKey } from './idempotency';
+import { drainRequestsOnClose } from './request-draining';
+import { decorateRequests } from './request-transactions';
+import type { HttpApp } from './route-types';
+
+const MIN_COMPRESSED_BYTE_COUNT = 64 * 1024;
+
+function addRequestHooks(app: HttpApp, { clock }: ServerDependencies): void {
+  app.addHook('onRequest', async (request, reply) => {
+    // Android caches every response that does not say no-store.
+    void reply.headers({ [SERVER_TIME_HEADER]: clock.getTime(), 'cache-control': 'no-store' });
+    if (getIdempotencyKey(request)) void reply.header(IDEMPOTENCY_KEY_HEADER, request.headers[IDEMPOTENCY_KEY_HEADER]);
+    if (!request.is404 && !request.routeOptions.config.isPublic) getBearerToken(request);
+  });
+
+  // A command without parameters may omit its body.
+  app.addHook('preValidation', async (request) => {
+    request.body ??= {};
+  });
+
+  // The query string is omitted because it contains users' search text.
+  app.addHook('onResponse', async (request, reply) => {
+    const [path] = request.url.split('?');
+    request.log.info({ method: request.method, path, status: reply.statusCode, durationMs: reply.elapsedTime });
+  });
+}
+
+export async function createHttpApp(
+  database: Database,
+  dependencies: ServerDependencies,
+  registerPlugins?: (app: HttpApp) => Promise<void>,
+): Promise<HttpApp> {
+  const loggerInstance: FastifyBaseLogger = dependencies.logger;
+  const app = Fastify({
+    loggerInstance,
+    logController: new LogController({ disableRequestLogging: true }),
+    forceCloseConnections: true,
+    frameworkErrors: handleError,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  app.setValidatorCompiler<ZodType>(({ schema }) => (input) => {
+    const { data, error } = schema.safeParse(input);
+    return error ? { error } : { value: data };
+  });
+  // Response schemas type the handlers and document the API. Parsing each response would double a list's CPU time.
+  app.setSerializerCompiler(() => JSON.stringify);
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler((request) => {
+    throw new NotFoundError('route', `${request.method} ${request.url}`);
+  });
+
+  await registerPlugins?.(app);
+  await app.register(helmet);
+  await app.register(compress, {
+    encodings: ['gzip'],
+    threshold: MIN_COMPRESSED_BYTE_COUNT,
+    globalDecompression: false,
+  });
+  await app.register(multipart);
+  await app.register(swagger, {
+    openapi: {
+      info: { title: 'Plant Safety API', version: '1' },
+      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+      security: [{ session: [] }],
+    },
+    transform: jsonSchemaTransform,
+  });
+  drainRequestsOnClose(app);
+  addRequestHooks(app, dependencies);
+  decorateRequests(app, database, dependencies.clock);
+
+  app.get('/openapi.json', { config: { isPublic: true } }, async () => app.swagger());
+  app.get('/health', { config: { isPublic: true } }, async () => {
+    await sql`select 1`.execute(database);
+    return { status: 'ok' };
+  });
+  return app;
+}

@@ -1,0 +1,39 @@
+import type { PushProvider, PushToken } from '@plant-safety/domain/accounts/account-schema';
+import type { Notification } from '@plant-safety/domain/notifications/notification-schema';
+import type { Clock } from '@plant-safety/domain/time/instant';
+import type { Logger } from 'pino';
+
+export interface MailMessage {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+export interface MailSender {
+  sendMail(message: MailMessage): Promise<void>;
+}
+
+export type PushMessage = Pick<Notification, 'id' | 'title' | 'body' | 'recordType' | 'recordId' | 'urgent'>;
+export type PushResult = 'sent' | 'invalid_token' | 'transient_failure' | 'permanent_failure';
+
+export interface PushSender {
+  sendPush(token: PushToken['token'], message: PushMessage): Promise<PushResult>;
+  close(): Promise<void>;
+}
+
+export interface FileStore {
+  writeFile(storageKey: string, content: Buffer): Promise<void>;
+  readFile(storageKey: string): Promise<Buffer>;
+}
+
+/** Everything that differs between production, development and tests. */
+export interface ServerDependencies {
+  databaseUrl: string;
+  clock: Clock;
+  logger: Logger;
+  fileStore: FileStore;
+  /** Null when mail is not configured. */
+  mailSender: MailSender | null;
+  /** Contains the configured providers only. */
+  pushSenders: Partial<Record<PushProvider, PushSender>>;
+}

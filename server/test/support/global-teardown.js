@@ -1,0 +1,4 @@
+module.exports = function removeTestData() {
+  // global-setup.js has loaded this module.
+  return require('./test-databases.ts').removeTestData();
+};
