@@ -1,0 +1,1 @@
+export { AreaListScreen as default } from '../../../features/areas/area-list-screen';

@@ -1,0 +1,1 @@
+export { EquipmentFormScreen as default } from '../../../features/equipment/equipment-form-screen';

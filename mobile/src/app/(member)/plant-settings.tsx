@@ -1,0 +1,1 @@
+export { PlantSettingsScreen as default } from '../../features/plants/plant-settings-screen';

@@ -1,0 +1,1 @@
+export { JoinPlantScreen as default } from '../features/plants/join-plant-screen';

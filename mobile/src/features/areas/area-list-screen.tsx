@@ -1,0 +1,49 @@
+import type { Area } from '@plant-safety/domain/areas/area-schema';
+import { canAdministerPlant } from '@plant-safety/domain/users/user-roles';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useState, type ReactElement } from 'react';
+import { useTranslate } from '../../session/use-account';
+import { useStoredRecords } from '../../session/use-records';
+import { compareNames } from '../../ui/compare-text';
+import { IconTile } from '../../ui/icon';
+import { ListRow } from '../../ui/list-row';
+import { RecordListScreen } from '../../ui/records/record-list-screen';
+import { RoleGuard } from '../../ui/screens/role-guard';
+import { AreaSheet } from './area-sheet';
+
+export function AreaListScreen(): ReactElement {
+  const t = useTranslate();
+  const equipmentItems = useStoredRecords('equipment');
+  const [sheet, setSheet] = useState<{ area?: Area } | null>(null);
+
+  function renderRow(area: Area): ReactElement {
+    const count = equipmentItems.filter(({ areaId, archivedAt }) => areaId === area.id && archivedAt === null).length;
+    return (
+      <ListRow
+        title={area.name}
+        subtitle={t('areas.equipmentCount', { count })}
+        leading={<IconTile icon={MapPin} />}
+        onPress={() => setSheet({ area })}
+      />
+    );
+  }
+
+  return (
+    <RoleGuard title={t('areas.title')} isAllowed={canAdministerPlant}>
+      <RecordListScreen
+        title={t('areas.title')}
+        recordType="area"
+        views={[{ key: 'all', label: t('common.all'), matches: (area) => area.archivedAt === null }]}
+        compareRecords={compareNames}
+        searchPlaceholder={t('areas.searchPlaceholder')}
+        getSearchTexts={(area) => [area.name]}
+        renderRow={renderRow}
+        emptyIcon={MapPin}
+        emptyText={t('areas.emptyText')}
+        createAction={{ label: t('areas.add'), onPress: () => setSheet({}) }}
+      >
+        {sheet && <AreaSheet area={sheet.area} onClose={() => setSheet(null)} />}
+      </RecordListScreen>
+    </RoleGuard>
+  );
+}

@@ -1,0 +1,89 @@
+import { listHazardVerifiers } from '@plant-safety/domain/hazards/hazard-permissions';
+import type { Hazard } from '@plant-safety/domain/hazards/hazard-schema';
+import { FIX_STATES } from '@plant-safety/domain/hazards/hazard-status';
+import { selectAreaSupervisors } from '@plant-safety/domain/users/user-roles';
+import type { User } from '@plant-safety/domain/users/user-schema';
+import type { ReactElement } from 'react';
+import { useTranslate } from '../../session/use-account';
+import { useStoredRecord, useStoredRecords } from '../../session/use-records';
+import { useTimeFormatter } from '../../session/use-time-formatter';
+import { ListCard } from '../../ui/card';
+import { FactList } from '../../ui/fact-list';
+import { Row } from '../../ui/layout';
+import { PhotoCover } from '../../ui/photos/photo-cover';
+import { RecordHeading } from '../../ui/records/record-heading';
+import { RecordLoader } from '../../ui/records/record-loader';
+import { SendStatusBadge } from '../../ui/records/send-status-badge';
+import { Timeline } from '../../ui/records/timeline';
+import { ActionFooter } from '../../ui/screens/action-footer';
+import { Screen } from '../../ui/screens/screen';
+import { joinFacts, Text } from '../../ui/text';
+import { EquipmentLinkRow } from '../equipment/equipment-rows';
+import { formatAlternativeNames } from '../users/user-text';
+import { useHazardActions } from './hazard-actions';
+import { HazardGradeBadge, HazardStateBadge } from './hazard-badges';
+import { HazardNotices } from './hazard-notices';
+
+function useWaitingText(hazard: Hazard): string | null {
+  const t = useTranslate();
+  const users = useStoredRecords('user');
+  const formatNames = (nextActors: User[]): string =>
+    formatAlternativeNames(nextActors, t) || t('hazards.detail.aSupervisor');
+  switch (hazard.state) {
+    case 'reported':
+      return t('hazards.detail.awaitsAssignment', { names: formatNames(selectAreaSupervisors(users, hazard.areaId)) });
+    case 'assigned':
+    case 'fixing':
+      return t('hazards.detail.awaitsFix', { names: formatNames(users.filter(({ id }) => id === hazard.assigneeId)) });
+    case 'awaiting_verify':
+      return t('hazards.detail.awaitsVerification', { names: formatNames(listHazardVerifiers(users, hazard)) });
+    case 'closed':
+    case 'rejected':
+      return null;
+  }
+}
+
+function HazardDetail({ hazard }: { hazard: Hazard }): ReactElement {
+  const t = useTranslate();
+  const { formatDueDay } = useTimeFormatter();
+  const area = useStoredRecord('area', hazard.areaId);
+  const assignee = useStoredRecord('user', hazard.assigneeId);
+  const { buttons, menuItems, sheet } = useHazardActions(hazard);
+  const waitingText = useWaitingText(hazard);
+  const dueText = FIX_STATES.includes(hazard.state) && hazard.dueAt && formatDueDay(hazard.dueAt);
+
+  return (
+    <Screen
+      title={hazard.number ?? t('hazards.hazard')}
+      menuItems={menuItems}
+      footer={<ActionFooter buttons={buttons} waitingText={hazard.number && waitingText} />}
+    >
+      <RecordHeading title={hazard.title} subtitle={joinFacts(area?.name, assignee?.name, dueText)}>
+        <HazardGradeBadge grade={hazard.grade} />
+        <HazardStateBadge state={hazard.state} />
+        <SendStatusBadge recordId={hazard.id} />
+      </RecordHeading>
+      <HazardNotices hazard={hazard} />
+      {hazard.description !== '' && <Text selectable>{hazard.description}</Text>}
+      {hazard.photoUrls.length + hazard.fixPhotoUrls.length > 0 && (
+        <Row>
+          <PhotoCover label={t('hazards.detail.before')} urls={hazard.photoUrls} />
+          <PhotoCover label={t('hazards.detail.after')} urls={hazard.fixPhotoUrls} />
+        </Row>
+      )}
+      <FactList facts={[{ label: t('hazards.detail.interimControl'), value: hazard.interimControl }]} />
+      <ListCard>{hazard.equipmentId !== null && <EquipmentLinkRow equipmentId={hazard.equipmentId} />}</ListCard>
+      <Timeline history={hazard.history} getMessageKey={(action) => `hazards.events.${action}`} />
+      {sheet}
+    </Screen>
+  );
+}
+
+export function HazardDetailScreen({ hazardId }: { hazardId: string }): ReactElement {
+  const t = useTranslate();
+  return (
+    <RecordLoader recordType="hazard" recordId={hazardId} title={t('hazards.hazard')}>
+      {(hazard) => <HazardDetail hazard={hazard} />}
+    </RecordLoader>
+  );
+}

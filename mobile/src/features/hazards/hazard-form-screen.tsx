@@ -1,0 +1,104 @@
+import { hazardInputSchema, type HazardGrade } from '@plant-safety/domain/hazards/hazard-schema';
+import { useStore } from '@tanstack/react-form';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useServices } from '../../services/services-context';
+import { useTranslate } from '../../session/use-account';
+import { useSession } from '../../session/use-session';
+import { ChoiceField } from '../../ui/forms/choice-field';
+import { bindField } from '../../ui/forms/field-frame';
+import { FormScreen } from '../../ui/forms/form-screen';
+import { TextField } from '../../ui/forms/text-field';
+import { useSchemaForm } from '../../ui/forms/use-schema-form';
+import { playHaptic } from '../../ui/haptics';
+import { goBack } from '../../ui/navigation';
+import { PhotoField } from '../../ui/photos/photo-field';
+import { showSuccessToast } from '../../ui/toast';
+import { AreaField } from '../areas/area-fields';
+import { useDefaultAreaId } from '../areas/use-areas';
+import { EquipmentField } from '../equipment/equipment-fields';
+import { hazardCommands } from './hazard-commands';
+import type { HazardPrefill } from './hazard-navigation';
+
+interface HazardValues {
+  title: string;
+  description: string;
+  grade: HazardGrade;
+  photoUrls: string[];
+  areaId: string | null;
+  equipmentId: string | null;
+  riskPointId: string | null;
+  roundId: string | null;
+  checkpointId: string | null;
+}
+
+function getDefaultValues(prefill: HazardPrefill, defaultAreaId: string | null): HazardValues {
+  return {
+    title: prefill.title ?? '',
+    description: prefill.description ?? '',
+    grade: 'general',
+    photoUrls: prefill.photoUrls ? prefill.photoUrls.split(',') : [],
+    areaId: prefill.areaId ?? defaultAreaId,
+    equipmentId: prefill.equipmentId ?? null,
+    riskPointId: prefill.riskPointId ?? null,
+    roundId: prefill.roundId ?? null,
+    checkpointId: prefill.checkpointId ?? null,
+  };
+}
+
+export function HazardFormScreen({ prefill }: { prefill: HazardPrefill }): ReactElement {
+  const t = useTranslate();
+  const { queueCommand, store } = useSession();
+  const [hazardId] = useState(useServices().generateId);
+  const { form, controller } = useSchemaForm({
+    defaultValues: getDefaultValues(prefill, useDefaultAreaId()),
+    schema: hazardInputSchema,
+    draftKey: ['hazard', prefill.roundId, prefill.checkpointId, prefill.equipmentId, prefill.riskPointId].join(':'),
+    async onSubmit(input) {
+      await queueCommand(hazardCommands.report, hazardId, input);
+      playHaptic('success');
+      // The detail screen of a major hazard shows a warning until the server has it.
+      if (input.grade === 'major') return router.replace(`/hazards/${hazardId}`);
+      goBack();
+      showSuccessToast(t(store.getState().isOnline ? 'hazards.form.reported' : 'outbox.savedOffline'));
+    },
+  });
+  const areaId = useStore(form.store, ({ values }) => values.areaId);
+
+  return (
+    <FormScreen title={t('hazards.report')} submitLabel={t('common.submit')} controller={controller}>
+      <form.Field name="photoUrls">{(field) => <PhotoField {...bindField(field)} />}</form.Field>
+      <form.Field name="title">
+        {(field) => <TextField label={t('hazards.form.title')} {...bindField(field)} />}
+      </form.Field>
+      <form.Field name="description">
+        {(field) => (
+          <TextField label={t('common.description')} hint={t('common.optional')} multiline {...bindField(field)} />
+        )}
+      </form.Field>
+      <form.Field name="grade">
+        {(field) => (
+          <ChoiceField
+            label={t('hazards.form.grade')}
+            options={[
+              { value: 'general', label: t('hazards.grades.general') },
+              { value: 'major', label: t('hazards.grades.major'), tone: 'danger' },
+            ]}
+            {...bindField(field)}
+          />
+        )}
+      </form.Field>
+      <form.Field name="areaId">{(field) => <AreaField {...bindField(field)} />}</form.Field>
+      <form.Field name="equipmentId">
+        {(field) => (
+          <EquipmentField
+            isOptional
+            preferredAreaId={areaId}
+            onAreaChange={(id) => form.setFieldValue('areaId', id)}
+            {...bindField(field)}
+          />
+        )}
+      </form.Field>
+    </FormScreen>
+  );
+}

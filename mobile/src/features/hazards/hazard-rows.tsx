@@ -1,0 +1,77 @@
+import type { Hazard } from '@plant-safety/domain/hazards/hazard-schema';
+import { getHazardDeadline, isHazardOpen } from '@plant-safety/domain/hazards/hazard-status';
+import { getDurationMs, HOUR_MS } from '@plant-safety/domain/time/instant';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTranslate } from '../../session/use-account';
+import { useTimeFormatter } from '../../session/use-time-formatter';
+import { IconTile } from '../../ui/icon';
+import { ListRow } from '../../ui/list-row';
+import { openRecord } from '../../ui/navigation';
+import { Photo } from '../../ui/photos/photo';
+import { SendStatusBadge } from '../../ui/records/send-status-badge';
+import { StatusLine, type StatusDetail } from '../../ui/records/status-line';
+import { joinFacts } from '../../ui/text';
+import { LocationLine } from '../equipment/location-line';
+import { HazardGradeBadge, HazardStateBadge } from './hazard-badges';
+
+const THUMBNAIL_SIZE = 56;
+
+function useDeadlineDetail(hazard: Hazard): StatusDetail {
+  const t = useTranslate();
+  const { now, formatAge, formatDueDay, formatDuration } = useTimeFormatter();
+  const deadline = hazard.number === null ? null : getHazardDeadline(hazard);
+  if (deadline === null) return { detail: formatAge(hazard.history.at(-1)?.at ?? hazard.createdAt) };
+  if (deadline < now) return { detail: t('common.overdue'), isUrgent: true };
+  if (hazard.state !== 'reported') return { detail: formatDueDay(deadline) };
+  const remainingMs = getDurationMs(now, deadline);
+  const duration = formatDuration(remainingMs > HOUR_MS ? remainingMs - (remainingMs % HOUR_MS) : remainingMs);
+  return { detail: t('hazards.list.assignWithin', { duration }), isUrgent: true };
+}
+
+export const HazardRow = memo(function HazardRow({ hazard }: { hazard: Hazard }): ReactElement {
+  const [photoUrl] = hazard.photoUrls;
+  const thumbnail = (
+    <View style={styles.leading}>
+      {photoUrl ? (
+        <Photo url={photoUrl} style={styles.thumbnail} />
+      ) : (
+        <IconTile icon={TriangleAlert} size={THUMBNAIL_SIZE} />
+      )}
+    </View>
+  );
+  return (
+    <ListRow
+      title={hazard.title}
+      leading={thumbnail}
+      hasChevron={false}
+      onPress={() => openRecord('hazard', hazard.id)}
+    >
+      <LocationLine equipmentId={hazard.equipmentId} areaId={hazard.areaId} />
+      <StatusLine {...useDeadlineDetail(hazard)}>
+        {hazard.grade === 'major' && <HazardGradeBadge grade="major" />}
+        {hazard.number !== null && <HazardStateBadge state={hazard.state} />}
+        <SendStatusBadge recordId={hazard.id} />
+      </StatusLine>
+    </ListRow>
+  );
+});
+
+/** Links to the hazard from another record's detail screen. */
+export function HazardLinkRow({ hazard }: { hazard: Hazard }): ReactElement {
+  const t = useTranslate();
+  return (
+    <ListRow
+      title={hazard.title}
+      subtitle={joinFacts(hazard.number ?? t('hazards.hazard'), t(`hazards.states.${hazard.state}`))}
+      leading={<IconTile icon={TriangleAlert} tone={isHazardOpen(hazard) ? 'danger' : 'neutral'} />}
+      onPress={() => openRecord('hazard', hazard.id)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  leading: { alignSelf: 'flex-start' },
+  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE },
+});

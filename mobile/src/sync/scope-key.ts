@@ -1,0 +1,10 @@
+import { getTable, type RecordTables } from '../store/record-tables';
+
+/**
+ * Encodes what selects the user's working set. When it changes, unchanged records enter or leave the set, which
+ * only a snapshot delivers.
+ */
+export function getScopeKey(records: RecordTables, userId: string): string {
+  const user = getTable(records, 'user').get(userId);
+  return JSON.stringify([user?.roles, user?.areaIds]);
+}

@@ -1,0 +1,12 @@
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+
+const FEEDBACK_TYPES = {
+  success: NotificationFeedbackType.Success,
+  warning: NotificationFeedbackType.Warning,
+  error: NotificationFeedbackType.Error,
+};
+
+export function playHaptic(type: keyof typeof FEEDBACK_TYPES): void {
+  // A device without a vibration motor rejects.
+  notificationAsync(FEEDBACK_TYPES[type]).catch(() => undefined);
+}
