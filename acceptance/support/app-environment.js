@@ -1,0 +1,15 @@
+const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
+
+/** Loads the server outside Jest's sandbox, whose module resolution and globals are React Native's. */
+function loadTestServer() {
+  require('tsx/cjs');
+  return require('@plant-safety/server/test/support/test-server.ts').TestServer;
+}
+
+module.exports = class AppEnvironment extends ReactNativeEnvironment {
+  async setup() {
+    await super.setup();
+    this.global.loadTestServer = loadTestServer;
+    this.global.nodeGlobals = { fetch, FormData, Blob, Response, AbortController, TextDecoder };
+  }
+};

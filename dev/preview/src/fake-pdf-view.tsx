@@ -1,0 +1,6 @@
+import type { PdfViewProps } from '@plant-safety/mobile/src/services/app-services';
+import type { ReactElement } from 'react';
+
+export function FakePdfView({ uri }: PdfViewProps): ReactElement {
+  return <object aria-label="PDF" type="application/pdf" data={uri} style={{ flex: 1, width: '100%' }} />;
+}

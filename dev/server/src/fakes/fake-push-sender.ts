@@ -1,0 +1,15 @@
+import type { PushMessage, PushResult, PushSender } from '@plant-safety/server/src/server-dependencies';
+
+export class FakePushSender implements PushSender {
+  readonly pushes: { token: string; message: PushMessage }[] = [];
+  /** The results of the next calls. When it is empty, a push is sent. */
+  readonly nextResults: PushResult[] = [];
+
+  async sendPush(token: string, message: PushMessage): Promise<PushResult> {
+    const result = this.nextResults.shift() ?? 'sent';
+    if (result === 'sent') this.pushes.push({ token, message });
+    return result;
+  }
+
+  async close(): Promise<void> {}
+}
