@@ -1,11 +1,22 @@
 /** The collection path of each record type, in the API and in the app's router. */
 export const RESOURCE_PATHS = {
   area: '/areas',
+  certificate: '/certificates',
+  course: '/courses',
   equipment: '/equipment',
+  handover: '/handovers',
   hazard: '/hazards',
+  maintenance_plan: '/maintenance-plans',
   notification: '/notifications',
+  permit: '/permits',
   plant: '/plants',
+  process_card: '/process-cards',
+  risk_point: '/risk-points',
+  round: '/rounds',
+  route: '/routes',
+  training_record: '/training-records',
   user: '/users',
+  work_order: '/work-orders',
 } as const;
 
 export type RecordType = keyof typeof RESOURCE_PATHS;

@@ -4,14 +4,34 @@ import { startServer } from '@plant-safety/server/src/server';
 import { pino } from 'pino';
 import { queryDatabase } from '../database-admin';
 import { FakeClock } from '../fakes/fake-clock';
+import { listCertificateScenarios } from './demo-certificates';
+import { listHandoverScenarios } from './demo-handovers';
 import { listHazardScenarios } from './demo-hazards';
+import { listMaintenancePlanScenarios } from './demo-maintenance-plans';
+import { listPermitScenarios } from './demo-permits';
 import { createDemoPlant } from './demo-plant';
+import { listProcessCardScenarios } from './demo-process-cards';
+import { listRiskPointScenarios } from './demo-risk-points';
+import { listRoundScenarios } from './demo-rounds';
 import { DemoTimeline } from './demo-timeline';
+import { listTrainingScenarios } from './demo-training';
+import { listWorkOrderScenarios } from './demo-work-orders';
 
 const HISTORY_DURATION_MS = 30 * DAY_MS;
 
 /** A source that creates configuration precedes the sources that read it. */
-const SCENARIO_SOURCES = [listHazardScenarios];
+const SCENARIO_SOURCES = [
+  listCertificateScenarios,
+  listProcessCardScenarios,
+  listRiskPointScenarios,
+  listRoundScenarios,
+  listMaintenancePlanScenarios,
+  listWorkOrderScenarios,
+  listPermitScenarios,
+  listTrainingScenarios,
+  listHandoverScenarios,
+  listHazardScenarios,
+];
 
 /** Migrates the database and, if it has no user, creates the demo plant through the API with a history up to `endAt`. */
 export async function seedDemoPlant(databaseUrl: string, fileDirectory: string, endAt: Instant): Promise<void> {

@@ -1,0 +1,6 @@
+import type { DemoPlant } from './demo-plant';
+import type { DemoTimeline, Scenario } from './demo-timeline';
+
+export function listProcessCardScenarios(_plant: DemoPlant, _timeline: DemoTimeline): Scenario[] {
+  return [];
+}

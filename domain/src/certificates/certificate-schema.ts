@@ -1,0 +1,3 @@
+export interface Certificate {
+  id: string;
+}

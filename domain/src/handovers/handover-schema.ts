@@ -1,0 +1,3 @@
+export interface Handover {
+  id: string;
+}

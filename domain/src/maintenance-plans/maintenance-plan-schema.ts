@@ -1,0 +1,3 @@
+export interface MaintenancePlan {
+  id: string;
+}

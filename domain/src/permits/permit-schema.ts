@@ -1,0 +1,3 @@
+export interface Permit {
+  id: string;
+}

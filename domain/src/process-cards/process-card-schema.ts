@@ -1,0 +1,3 @@
+export interface ProcessCard {
+  id: string;
+}

@@ -1,0 +1,3 @@
+export interface RiskPoint {
+  id: string;
+}

@@ -1,0 +1,3 @@
+export interface TrainingRecord {
+  id: string;
+}

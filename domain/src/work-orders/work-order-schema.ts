@@ -1,0 +1,3 @@
+export interface WorkOrder {
+  id: string;
+}

@@ -1,0 +1,3 @@
+import type { ErrorMessages, MessageTree } from '../message-types';
+
+export const dashboardMessages = {} satisfies MessageTree;

@@ -1,0 +1,5 @@
+import type { ErrorMessages, MessageTree } from '../message-types';
+
+export const pushMessages = {} satisfies MessageTree;
+
+export const pushErrors: ErrorMessages = {};

@@ -1,0 +1,5 @@
+import type { ErrorMessages, MessageTree } from '../message-types';
+
+export const trainingMessages = {} satisfies MessageTree;
+
+export const trainingErrors: ErrorMessages = {};

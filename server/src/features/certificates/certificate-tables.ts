@@ -1,0 +1,1 @@
+export type CertificateTables = Record<never, never>;

@@ -1,0 +1,3 @@
+import type { Feature } from '../feature-types';
+
+export const importFeature: Feature = { registerRoutes: () => undefined };

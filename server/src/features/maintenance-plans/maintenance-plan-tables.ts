@@ -1,0 +1,1 @@
+export type MaintenancePlanTables = Record<never, never>;

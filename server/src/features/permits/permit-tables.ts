@@ -1,0 +1,1 @@
+export type PermitTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type ProcessCardTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type RiskPointTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type RoundTables = Record<never, never>;

@@ -1,0 +1,3 @@
+import type { Feature } from '../feature-types';
+
+export const workOrderFeature: Feature = { registerRoutes: () => undefined };

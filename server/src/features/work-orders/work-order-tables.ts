@@ -1,0 +1,1 @@
+export type WorkOrderTables = Record<never, never>;
