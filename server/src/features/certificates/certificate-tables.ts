@@ -1,1 +1,5 @@
-export type CertificateTables = Record<never, never>;
+import type { Certificate } from '@plant-safety/domain/certificates/certificate-schema';
+
+export interface CertificateTables {
+  certificates: Certificate;
+}
