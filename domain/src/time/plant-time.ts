@@ -68,11 +68,15 @@ export function toLocalDate(instant: Instant, timeZone: string): LocalDate {
   return toLocalDateTime(instant, timeZone).date;
 }
 
+/** At a daylight saving transition, a repeated time is its first occurrence and a skipped time moves forward. */
 export function toInstant({ date, time }: LocalDateTime, timeZone: string): Instant {
   const utcInstant = `${date}T${time}:00.000Z`;
-  // The second pass corrects an estimate that lies across a daylight saving transition.
-  const estimate = addDuration(utcInstant, -getOffsetMs(utcInstant, timeZone));
-  return addDuration(utcInstant, -getOffsetMs(estimate, timeZone));
+  const previousOffsetMs = getOffsetMs(addDuration(utcInstant, -DAY_MS), timeZone);
+  const nextOffsetMs = getOffsetMs(addDuration(utcInstant, DAY_MS), timeZone);
+  const validOffsetMs = [previousOffsetMs, nextOffsetMs].find(
+    (offsetMs) => getOffsetMs(addDuration(utcInstant, -offsetMs), timeZone) === offsetMs,
+  );
+  return addDuration(utcInstant, -(validOffsetMs ?? previousOffsetMs));
 }
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {

@@ -30,11 +30,18 @@ export interface ApiClient {
   getImageSource(path: string): { uri: string; headers: Record<string, string> };
 }
 
+interface RequestObserver {
+  onResponse(serverTime: Instant, status: number): void;
+}
+
 export interface ApiClientOptions {
   fetch: FetchFunction;
   serverUrl: string;
   token?: string;
-  onResponse?(serverTime: Instant, status: number): void;
+  /** Aborts the running requests and fails all later ones. */
+  closeSignal?: AbortSignal;
+  /** Called at the start of each request. */
+  observeRequest?(): RequestObserver;
   onNetworkError?(): void;
 }
 
@@ -60,14 +67,17 @@ function encodeBody({ body, file }: ApiRequest): string | FormData | undefined {
   return formData;
 }
 
-export function createApiClient({ fetch, serverUrl, token, onResponse, onNetworkError }: ApiClientOptions): ApiClient {
+export function createApiClient(options: ApiClientOptions): ApiClient {
+  const { fetch, serverUrl, token, closeSignal, observeRequest, onNetworkError } = options;
   const authorizationHeaders: Record<string, string> = token ? { authorization: `Bearer ${token}` } : {};
 
   async function fetchResponse(request: ApiRequest, signal: AbortSignal): Promise<FetchResponse> {
+    if (closeSignal?.aborted) throw new Error('closeSignal is aborted');
     const { method = 'GET', path, query, idempotencyKey } = request;
     const headers = { ...authorizationHeaders };
     if (request.body) headers['content-type'] = 'application/json';
     if (idempotencyKey) headers[IDEMPOTENCY_KEY_HEADER] = idempotencyKey;
+    const observer = observeRequest?.();
     const response = await fetch(serverUrl + path + formatQuery(query), {
       method,
       headers,
@@ -77,7 +87,9 @@ export function createApiClient({ fetch, serverUrl, token, onResponse, onNetwork
 
     const serverTime = response.headers.get(SERVER_TIME_HEADER);
     if (!serverTime) throw new Error(`status ${response.status} without ${SERVER_TIME_HEADER} header`);
-    onResponse?.(serverTime, response.status);
+    // A file can come from the HTTP cache, with the server time of its first download.
+    const isCacheable = response.headers.get('cache-control')?.includes('immutable');
+    if (!isCacheable && !closeSignal?.aborted) observer?.onResponse(serverTime, response.status);
     if (!response.ok) {
       const { code, message, details } = JSON.parse(await response.text());
       throw new ApiError(response.status, code, message, details);
@@ -95,7 +107,9 @@ export function createApiClient({ fetch, serverUrl, token, onResponse, onNetwork
   ): Promise<Result> {
     const controller = new AbortController();
     const defaultTimeoutMs = request.file ? TRANSFER_TIMEOUT_MS : REQUEST_TIMEOUT_MS;
-    const timer = setTimeout(() => controller.abort(), request.timeoutMs ?? defaultTimeoutMs);
+    const abortRequest = (): void => controller.abort();
+    const timer = setTimeout(abortRequest, request.timeoutMs ?? defaultTimeoutMs);
+    closeSignal?.addEventListener('abort', abortRequest);
     try {
       return await readBody(await fetchResponse(request, controller.signal));
     } catch (error) {
@@ -104,6 +118,7 @@ export function createApiClient({ fetch, serverUrl, token, onResponse, onNetwork
       throw new NetworkError(`request to ${request.path} failed: ${String(error)}`);
     } finally {
       clearTimeout(timer);
+      closeSignal?.removeEventListener('abort', abortRequest);
     }
   }
 

@@ -9,7 +9,7 @@ import type { OutboxCommand, PlantState, PlantStore } from '../store/plant-store
 import { applyChanges } from '../store/record-tables';
 import type { CommandDefinition } from '../sync/command-definition';
 import { OnlineCommandRunner, type OnlineCommand } from '../sync/online-command-runner';
-import { deleteCommand, enqueueCommand, setCommandStatus } from '../sync/outbox';
+import { deleteCommand, deleteFileUnlessQueued, enqueueCommand, setCommandStatus } from '../sync/outbox';
 import { applyPendingCommands } from '../sync/pending-commands';
 import { ServerClock } from '../sync/server-clock';
 import { SyncEngine } from '../sync/sync-engine';
@@ -76,13 +76,20 @@ export async function openPlantSession(
   }
 
   const clock = new ServerClock(services.clock, syncState?.clockOffsetMs ?? 0);
+  const closeController = new AbortController();
   const api = createApiClient({
     ...credentials,
     fetch: services.fetch,
-    onResponse(serverTime, status) {
-      clock.setServerTime(serverTime);
-      setOnline(true);
-      if (status === 401) onUnauthorized();
+    closeSignal: closeController.signal,
+    observeRequest() {
+      const sentAt = services.clock.getTime();
+      return {
+        onResponse(serverTime, status) {
+          clock.setServerTime(serverTime, sentAt);
+          setOnline(true);
+          if (status === 401) onUnauthorized();
+        },
+      };
     },
     onNetworkError: () => setOnline(false),
   });
@@ -98,7 +105,7 @@ export async function openPlantSession(
     api,
     clock,
     store,
-    drafts: new DraftStore(database, drafts),
+    drafts: new DraftStore(database, drafts, (fileId) => deleteFileUnlessQueued(context, fileId)),
     queryClient,
     engine,
     async queueCommand(definition, recordId, input) {
@@ -120,6 +127,7 @@ export async function openPlantSession(
     },
     async close() {
       engine.stop();
+      closeController.abort();
       queryClient.clear();
       await database.close();
     },

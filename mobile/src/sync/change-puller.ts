@@ -65,9 +65,18 @@ export async function pullChanges(context: SyncContext): Promise<void> {
     return;
 
   if (!previousState) store.setState({ firstDownloadStep: 'storing' });
-  await database.storePull({ ...download, acknowledgedIds: [...acknowledgedIds] });
+  const serverRecords = applyChanges(isSnapshot ? {} : store.getState().serverRecords, changes);
+  try {
+    await database.storePull({ ...download, acknowledgedIds: [...acknowledgedIds] });
+  } catch (error) {
+    // A full disk must not hide a suspension. The cursor is unchanged, so the next pull repeats these changes.
+    store.setState(({ commands }) => ({
+      serverRecords,
+      records: applyPendingCommands(serverRecords, commands, userId),
+    }));
+    throw error;
+  }
   store.setState((state) => {
-    const serverRecords = applyChanges(isSnapshot ? {} : state.serverRecords, changes);
     const commands = state.commands.filter(({ id }) => !acknowledgedIds.has(id));
     return { serverRecords, commands, syncState, records: applyPendingCommands(serverRecords, commands, userId) };
   });

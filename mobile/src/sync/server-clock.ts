@@ -14,8 +14,14 @@ export class ServerClock implements Clock {
     return addDuration(this.deviceClock.getTime(), this.offsetMs);
   }
 
-  setServerTime(serverTime: Instant): void {
-    const offsetMs = getDurationMs(this.deviceClock.getTime(), serverTime);
+  /**
+   * The server read `serverTime` between the device time `sentAt` and now, which bounds the offset.
+   * A slow response has wide bounds, so it leaves a correct offset unchanged.
+   */
+  setServerTime(serverTime: Instant, sentAt: Instant): void {
+    const minOffsetMs = getDurationMs(this.deviceClock.getTime(), serverTime);
+    const maxOffsetMs = getDurationMs(sentAt, serverTime);
+    const offsetMs = Math.max(minOffsetMs, Math.min(maxOffsetMs, this.offsetMs));
     if (Math.abs(offsetMs - this.offsetMs) >= MIN_CORRECTION_MS) this.offsetMs = offsetMs;
   }
 }
