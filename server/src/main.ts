@@ -1,6 +1,7 @@
 import { pino } from 'pino';
 import { z } from 'zod';
 import { createDiskFileStore } from './adapters/disk-file-store';
+import { createPushSenders } from './adapters/push-senders';
 import { createSmtpMailSender } from './adapters/smtp-mail-sender';
 import { startServer, stopOnSignals } from './server';
 import { settingsSchema } from './settings';
@@ -21,7 +22,7 @@ async function main(): Promise<void> {
     logger,
     fileStore: createDiskFileStore(settings.FILE_DIRECTORY),
     mailSender: settings.SMTP_URL ? createSmtpMailSender(settings.SMTP_URL, settings.MAIL_FROM) : null,
-    pushSenders: {},
+    pushSenders: createPushSenders(settings, logger),
   });
   stopOnSignals(server);
 }

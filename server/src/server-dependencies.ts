@@ -1,5 +1,5 @@
 import type { PushProvider, PushToken } from '@plant-safety/domain/accounts/account-schema';
-import type { Notification } from '@plant-safety/domain/notifications/notification-schema';
+import type { PushMessage, PushResult } from '@plant-safety/domain/push/push-schema';
 import type { Clock } from '@plant-safety/domain/time/instant';
 import type { Logger } from 'pino';
 
@@ -12,9 +12,6 @@ export interface MailMessage {
 export interface MailSender {
   sendMail(message: MailMessage): Promise<void>;
 }
-
-export type PushMessage = Pick<Notification, 'id' | 'title' | 'body' | 'recordType' | 'recordId' | 'urgent'>;
-export type PushResult = 'sent' | 'invalid_token' | 'transient_failure' | 'permanent_failure';
 
 export interface PushSender {
   sendPush(token: PushToken['token'], message: PushMessage): Promise<PushResult>;

@@ -2,6 +2,7 @@ import { connectDatabase } from './database/connection';
 import { migrateDatabase } from './database/migrator';
 import { registerAuthenticationRoutes } from './features/accounts/authentication-routes';
 import { FEATURES } from './features/feature-list';
+import { PushDispatcher } from './features/push/push-dispatcher';
 import { createHttpApp } from './http/http-app';
 import type { HttpApp } from './http/route-types';
 import { runJobs, scheduleJobs } from './jobs/job-runner';
@@ -20,6 +21,7 @@ export interface ServerOptions extends ServerDependencies {
 
 export interface RunningServer {
   url: string;
+  /** Runs every job, then sends the due pushes. */
   runJobs(): Promise<void>;
   stop(): Promise<void>;
 }
@@ -39,14 +41,20 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   for (const feature of FEATURES) feature.registerRoutes(app, options);
   const url = await app.listen({ host: options.host, port: options.port });
 
-  const runAllJobs = (): Promise<void> => runJobs(database, options);
-  const scheduler = jobSchedule === null ? null : scheduleJobs(jobSchedule, runAllJobs, logger);
+  const pushDispatcher = new PushDispatcher({ ...options, database });
+  const dispatchPushes = (): Promise<void> => pushDispatcher.dispatchPushes();
+  const runFeatureJobs = (): Promise<void> => runJobs(database, options);
+  changeListener.subscribe(() => void dispatchPushes());
+  // Two schedules, so that a slow push provider never delays a job such as permit expiry.
+  const schedulers =
+    jobSchedule === null ? [] : [runFeatureJobs, dispatchPushes].map((run) => scheduleJobs(jobSchedule, run, logger));
 
   return {
     url,
-    runJobs: runAllJobs,
+    runJobs: () => runFeatureJobs().finally(dispatchPushes),
     async stop() {
-      await Promise.all([app.close(), scheduler?.stop(), changeListener.stop()]);
+      const components = [...schedulers, pushDispatcher, changeListener];
+      await Promise.all([app.close(), ...components.map((component) => component.stop())]);
       await database.destroy();
       logger.info('server stopped');
     },

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
-export const settingsSchema = z.object({
+const APNS_VARIABLE_NAMES = ['APNS_KEY_FILE', 'APNS_KEY_ID', 'APNS_TEAM_ID', 'APNS_BUNDLE_ID'] as const;
+
+const variablesSchema = z.object({
   DATABASE_URL: z.string({ error: 'expected a PostgreSQL connection URL' }).min(1),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
@@ -8,4 +10,20 @@ export const settingsSchema = z.object({
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
   MAIL_FROM: z.string().default('Plant Safety <plant-safety@localhost>'),
+  APNS_KEY_FILE: z.string().optional(),
+  APNS_KEY_ID: z.string().optional(),
+  APNS_TEAM_ID: z.string().optional(),
+  APNS_BUNDLE_ID: z.string().optional(),
+  APNS_ENVIRONMENT: z.enum(['production', 'sandbox']).default('production'),
+  FCM_SERVICE_ACCOUNT_FILE: z.string().optional(),
 });
+
+export const settingsSchema = variablesSchema.superRefine((settings, context) => {
+  const missingNames = APNS_VARIABLE_NAMES.filter((name) => !settings[name]);
+  if (missingNames.length === APNS_VARIABLE_NAMES.length) return;
+  for (const name of missingNames) {
+    context.addIssue({ code: 'custom', path: [name], message: 'required when another APNs credential is set' });
+  }
+});
+
+export type Settings = z.infer<typeof settingsSchema>;

@@ -1,4 +1,5 @@
-import type { PushMessage, PushResult, PushSender } from '@plant-safety/server/src/server-dependencies';
+import type { PushMessage, PushResult } from '@plant-safety/domain/push/push-schema';
+import type { PushSender } from '@plant-safety/server/src/server-dependencies';
 
 export class FakePushSender implements PushSender {
   readonly pushes: { token: string; message: PushMessage }[] = [];

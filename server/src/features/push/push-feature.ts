@@ -1,3 +1,4 @@
 import type { Feature } from '../feature-types';
+import { registerPushRoutes } from './push-routes';
 
-export const pushFeature: Feature = { registerRoutes: () => undefined };
+export const pushFeature: Feature = { registerRoutes: registerPushRoutes };
