@@ -8,7 +8,7 @@ export function isHazardManager(actor: Actor): boolean {
 }
 
 export function isHazardVerifier(actor: Actor, hazard: Hazard): boolean {
-  if (actor.id === hazard.assigneeId) return false;
+  if (actor.id === hazard.assigneeId || hazard.workOrderAssigneeIds.includes(actor.id)) return false;
   return actor.id === hazard.reporterId || hasAnyRole(actor, 'supervisor');
 }
 

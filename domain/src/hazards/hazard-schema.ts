@@ -12,6 +12,7 @@ import {
 } from '../records/field-schemas';
 import { createHistorySchema } from '../records/history-event';
 import { createValueListSchema, listFilterSchema } from '../records/list-schemas';
+import { MAJOR_HAZARD_CLAUSES } from './major-hazard-clauses';
 
 export const HAZARD_GRADES = ['general', 'major'] as const;
 export const OPEN_HAZARD_STATES = ['reported', 'assigned', 'fixing', 'awaiting_verify'] as const;
@@ -26,12 +27,14 @@ const HAZARD_ACTIONS = [
   'escalated',
   'started',
   'completed',
+  'repaired',
   'verified',
   'verification_failed',
   'rejected',
 ] as const;
 
 const gradeSchema = z.enum(HAZARD_GRADES);
+const clauseSchema = z.enum(MAJOR_HAZARD_CLAUSES);
 
 export const hazardSchema = z.object({
   id: idSchema,
@@ -51,8 +54,15 @@ export const hazardSchema = z.object({
   checkpointId: idSchema.nullable(),
   reporterId: idSchema,
   assigneeId: idSchema.nullable(),
+  /** The assignee of each of its work orders that has one. None of them can verify the hazard. */
+  workOrderAssigneeIds: z.array(idSchema),
   dueAt: instantSchema.nullable(),
   interimControl: z.string().nullable(),
+  /** The AQ 3067 criterion that makes the hazard major. */
+  clause: clauseSchema.nullable(),
+  rectificationMeasures: z.string().nullable(),
+  rectificationFunds: z.string().nullable(),
+  emergencyPlan: z.string().nullable(),
   /** The assignment deadline of a major hazard. */
   escalatesAt: instantSchema.nullable(),
   escalatedAt: instantSchema.nullable(),
@@ -69,6 +79,7 @@ export const hazardInputSchema = z.object({
   title: nameSchema,
   description: textSchema.optional(),
   grade: gradeSchema,
+  clause: clauseSchema.nullish(),
   photoUrls: photoUrlsSchema.optional(),
   areaId: idSchema,
   equipmentId: idSchema.nullish(),
@@ -77,10 +88,15 @@ export const hazardInputSchema = z.object({
   checkpointId: idSchema.nullish(),
 });
 
+/** A reassignment keeps the value of an omitted field. */
 export const hazardAssignmentSchema = z.object({
   assigneeId: idSchema,
   dueAt: instantSchema,
   interimControl: textSchema.optional(),
+  clause: clauseSchema.nullish(),
+  rectificationMeasures: textSchema.optional(),
+  rectificationFunds: textSchema.optional(),
+  emergencyPlan: textSchema.optional(),
 });
 
 export const hazardRegradingSchema = z.object({ grade: gradeSchema, note: requiredTextSchema });

@@ -50,14 +50,30 @@ export function reportHazard(input: HazardInput, context: ActionContext & { plan
     checkpointId: input.checkpointId ?? null,
     reporterId: context.actor.id,
     assigneeId: null,
+    workOrderAssigneeIds: [],
     dueAt: null,
     interimControl: null,
+    clause: input.grade === 'major' ? (input.clause ?? null) : null,
+    rectificationMeasures: null,
+    rectificationFunds: null,
+    emergencyPlan: null,
     escalatesAt: getEscalationTime(input.grade, context.now),
     escalatedAt: null,
     overdueNotifiedAt: null,
     closedAt: null,
     createdAt: getCaptureTime(input, context.now),
     history: appendEvent([], 'reported', context, input),
+  };
+}
+
+function applyRectificationPlan(hazard: Hazard, input: HazardAssignment): Hazard {
+  if (hazard.grade !== 'major') return hazard;
+  return {
+    ...hazard,
+    clause: input.clause === undefined ? hazard.clause : input.clause,
+    rectificationMeasures: (input.rectificationMeasures ?? hazard.rectificationMeasures) || null,
+    rectificationFunds: (input.rectificationFunds ?? hazard.rectificationFunds) || null,
+    emergencyPlan: (input.emergencyPlan ?? hazard.emergencyPlan) || null,
   };
 }
 
@@ -81,7 +97,7 @@ export function assignHazard(
     throw new ConflictError('no_verifier', `no user other than assigneeId ${assigneeId} can verify the fix`);
   }
   return {
-    ...hazard,
+    ...applyRectificationPlan(hazard, input),
     state: assigneeId === hazard.assigneeId ? hazard.state : 'assigned',
     assigneeId,
     dueAt,
@@ -123,6 +139,7 @@ export function regradeHazard(hazard: Hazard, input: HazardRegrading, context: A
   return {
     ...hazard,
     grade: input.grade,
+    clause: null,
     escalatesAt: getEscalationTime(input.grade, context.now),
     escalatedAt: null,
     history: appendEvent(hazard.history, input.grade === 'major' ? 'upgraded' : 'downgraded', context, input),
@@ -150,6 +167,17 @@ export function completeHazardFix(hazard: Hazard, input: HazardCompletion, conte
     fixPhotoUrls: [...hazard.fixPhotoUrls, ...(input.photoUrls ?? [])],
     history: appendEvent(hazard.history, 'completed', context, input),
   };
+}
+
+/** Finishes the fix when the hazard's last open work order is verified. The actor is the verifier of that order. */
+export function completeHazardRepair(
+  hazard: Hazard,
+  repair: { note: string; photoUrls: string[] },
+  context: ActionContext,
+): Hazard {
+  assertState(hazard, FIX_STATES);
+  const history = appendEvent(hazard.history, 'repaired', context, repair);
+  return { ...hazard, state: 'awaiting_verify', fixPhotoUrls: [...hazard.fixPhotoUrls, ...repair.photoUrls], history };
 }
 
 export function verifyHazard(hazard: Hazard, input: HazardVerification, context: ActionContext): Hazard {

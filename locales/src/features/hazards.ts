@@ -76,6 +76,7 @@ export const hazardMessages = {
     escalated: ['Escalated: not assigned within 24 h', '24 小时内未指派，已升级至安全部门'],
     started: ['started the fix', '开始整改'],
     completed: ['finished the fix', '完成整改'],
+    repaired: ['verified its last work order', '验收了最后一张关联工单'],
     verified: ['verified and closed it', '验收通过'],
     verification_failed: ['sent it back', '退回整改'],
     rejected: ['rejected the report', '驳回了上报'],

@@ -17,6 +17,10 @@ create table hazards (
   assignee_id uuid,
   due_at timestamptz,
   interim_control text,
+  clause text,
+  rectification_measures text,
+  rectification_funds text,
+  emergency_plan text,
   escalates_at timestamptz,
   escalated_at timestamptz,
   overdue_notified_at timestamptz,
@@ -29,6 +33,7 @@ create table hazards (
   foreign key (plant_id, reporter_id) references users (plant_id, id),
   foreign key (plant_id, assignee_id) references users (plant_id, id),
   check (state in ('reported', 'rejected') or (assignee_id is not null and due_at is not null)),
+  check (clause is null or grade = 'major'),
   check ((state in ('closed', 'rejected')) = (closed_at is not null))
 );
 create index on hazards (plant_id, created_at, id);
@@ -65,5 +70,6 @@ create policy actor_and_action on hazard_events as restrictive for insert with c
       when action in ('started', 'completed') then user_id = assignee_id
       when action in ('verified', 'verification_failed')
         then user_id <> assignee_id and (user_id = reporter_id or has_any_role('supervisor'))
+      when action = 'repaired' then true -- Restricted by the policy work_order_roles.
       when action = 'escalated' then has_any_role('job')
     end));

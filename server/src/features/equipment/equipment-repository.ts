@@ -1,4 +1,4 @@
-import type { Equipment, EquipmentFilter } from '@plant-safety/domain/equipment/equipment-schema';
+import type { Equipment, EquipmentFilter, EquipmentStatus } from '@plant-safety/domain/equipment/equipment-schema';
 import type { Page } from '@plant-safety/domain/records/list-schemas';
 import { sql, type RawBuilder } from 'kysely';
 import { selectPage } from '../../database/pagination';
@@ -41,4 +41,14 @@ export async function insertEquipment(transaction: Transaction, equipment: Equip
 
 export async function updateEquipmentRow(transaction: Transaction, { id, ...columns }: Equipment): Promise<void> {
   assertOneRowUpdated(await transaction.updateTable('equipment').set(columns).where('id', '=', id).executeTakeFirst());
+}
+
+/** Increments the version, so that an edit form that shows the previous status cannot restore it. */
+export async function updateEquipmentStatus(
+  transaction: Transaction,
+  equipment: Equipment,
+  status: EquipmentStatus,
+): Promise<void> {
+  if (status === equipment.status) return;
+  await updateEquipmentRow(transaction, { ...equipment, status, version: equipment.version + 1 });
 }

@@ -1,7 +1,13 @@
 import { canEditEquipment } from '@plant-safety/domain/equipment/equipment-permissions';
 import type { Equipment, EquipmentInput, EquipmentUpdate } from '@plant-safety/domain/equipment/equipment-schema';
 import { assertAllowed, assertCurrentVersion } from '@plant-safety/domain/records/record-assertions';
+import {
+  assertNoOpenOrders,
+  assertStatusMatchesOrders,
+} from '@plant-safety/domain/work-orders/equipment-repair-status';
 import type { RequestContext } from '../../database/transaction-context';
+import { archiveEquipmentPlans } from '../maintenance-plans/maintenance-plan-repository';
+import { listOpenWorkOrders } from '../work-orders/work-order-repository';
 import { getEquipmentForUpdate, insertEquipment, updateEquipmentRow } from './equipment-repository';
 
 function assertCanEditEquipment({ actor }: RequestContext): void {
@@ -31,6 +37,8 @@ export async function updateEquipment(
   assertCanEditEquipment(context);
   const previousEquipment = await getEquipmentForUpdate(context.transaction, equipmentId);
   assertCurrentVersion(previousEquipment, input.version);
+  if (input.status)
+    assertStatusMatchesOrders(input.status, await listOpenWorkOrders(context.transaction, { equipmentId }));
   const equipment = { ...previousEquipment, ...input, version: previousEquipment.version + 1 };
   await updateEquipmentRow(context.transaction, equipment);
   return equipment;
@@ -38,7 +46,10 @@ export async function updateEquipment(
 
 export async function archiveEquipment(context: RequestContext, equipmentId: string): Promise<Equipment> {
   assertCanEditEquipment(context);
+  // Maintenance plans precede equipment in the lock order.
+  await archiveEquipmentPlans(context.transaction, equipmentId, context.now);
   const previousEquipment = await getEquipmentForUpdate(context.transaction, equipmentId);
+  assertNoOpenOrders(await listOpenWorkOrders(context.transaction, { equipmentId }));
   const archivedAt = previousEquipment.archivedAt ?? context.now;
   const equipment = { ...previousEquipment, archivedAt, version: previousEquipment.version + 1 };
   await updateEquipmentRow(context.transaction, equipment);

@@ -2,7 +2,7 @@ import type { Hazard, HazardAction, HazardFilter } from '@plant-safety/domain/ha
 import { FIX_STATES, UNFIXED_STATES } from '@plant-safety/domain/hazards/hazard-status';
 import type { Page } from '@plant-safety/domain/records/list-schemas';
 import type { Instant } from '@plant-safety/domain/time/instant';
-import type { ExpressionOrFactory, SelectQueryBuilder, SqlBool } from 'kysely';
+import { sql, type ExpressionOrFactory, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { insertLastEvent, selectHistory } from '../../database/history-repository';
 import { selectPage } from '../../database/pagination';
 import { assertOneRowUpdated, requireRow } from '../../database/row-assertions';
@@ -12,8 +12,15 @@ import type { RequestContext } from '../../database/transaction-context';
 import { getRetentionStart, matchChangedIds, type ChangedIds } from '../../sync/working-set';
 import { linkedEquipmentTag } from '../equipment/equipment-repository';
 
+const workOrderAssigneeIdsColumn = sql<string[]>`array(
+  select assignee_id from work_orders where hazard_id = hazards.id and assignee_id is not null order by assignee_id
+)`.as('workOrderAssigneeIds');
+
 function selectHazards(transaction: Transaction): SelectQueryBuilder<Tables, 'hazards', Hazard> {
-  return transaction.selectFrom('hazards').selectAll().select(selectHistory<HazardAction>('hazardEvents', 'hazards'));
+  return transaction
+    .selectFrom('hazards')
+    .selectAll()
+    .select([workOrderAssigneeIdsColumn, selectHistory<HazardAction>('hazardEvents', 'hazards')]);
 }
 
 export async function getHazard(transaction: Transaction, hazardId: string): Promise<Hazard> {
@@ -74,12 +81,13 @@ export function listAssignedHazardsForUpdate(transaction: Transaction, assigneeI
 }
 
 export async function insertHazard(transaction: Transaction, hazard: Hazard): Promise<void> {
-  const { history, ...row } = hazard;
+  const { workOrderAssigneeIds, history, ...row } = hazard;
   await transaction.insertInto('hazards').values(row).execute();
   await insertLastEvent(transaction, 'hazardEvents', hazard);
 }
 
-export async function updateHazardRow(transaction: Transaction, { id, history, ...columns }: Hazard): Promise<void> {
+export async function updateHazardRow(transaction: Transaction, hazard: Hazard): Promise<void> {
+  const { id, workOrderAssigneeIds, history, ...columns } = hazard;
   assertOneRowUpdated(await transaction.updateTable('hazards').set(columns).where('id', '=', id).executeTakeFirst());
 }
 

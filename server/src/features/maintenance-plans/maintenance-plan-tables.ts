@@ -1,1 +1,5 @@
-export type MaintenancePlanTables = Record<never, never>;
+import type { MaintenancePlan } from '@plant-safety/domain/maintenance-plans/maintenance-plan-schema';
+
+export interface MaintenancePlanTables {
+  maintenancePlans: MaintenancePlan;
+}
