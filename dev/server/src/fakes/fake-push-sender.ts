@@ -12,5 +12,9 @@ export class FakePushSender implements PushSender {
     return result;
   }
 
+  listMessages(token: string): PushMessage[] {
+    return this.pushes.filter((push) => push.token === token).map((push) => push.message);
+  }
+
   async close(): Promise<void> {}
 }

@@ -22,5 +22,5 @@ export async function registerPushToken(user, { provider = 'fcm', token = random
 
 /** The messages that the fake sender accepted for `token`, in order. */
 export function listPushes(server, token) {
-  return server.pushSender.pushes.filter((push) => push.token === token).map((push) => push.message);
+  return server.pushSender.listMessages(token);
 }
