@@ -7,6 +7,7 @@ import { fakeCamera } from './fake-camera';
 import { FakeDateTimePicker } from './fake-date-time-picker';
 import { fakeFiles } from './fake-files';
 import { FakePdfView } from './fake-pdf-view';
+import { fakePush } from './fake-push';
 
 export const previewServices: AppServices = {
   defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? 'http://localhost:3000',
@@ -27,6 +28,7 @@ export const previewServices: AppServices = {
   },
   files: fakeFiles,
   camera: fakeCamera,
+  push: fakePush,
   keyboard: { Provider: Fragment, ScrollView, AvoidingView: View, StickyView: View },
   DateTimePicker: FakeDateTimePicker,
   PdfView: FakePdfView,

@@ -9,6 +9,7 @@ import { nativeFiles } from './native-files';
 import { nativeKeyboard } from './native-keyboard';
 import { subscribeToNetworkChanges } from './native-network';
 import { NativePdfView } from './native-pdf-view';
+import { nativePush } from './native-push';
 import { nativeSecureStore } from './native-secure-store';
 import { openSqliteDatabase } from './sqlite-connection';
 
@@ -26,6 +27,7 @@ export function createNativeServices(): AppServices {
     secureStore: nativeSecureStore,
     files: nativeFiles,
     camera: nativeCamera,
+    push: nativePush,
     keyboard: nativeKeyboard,
     DateTimePicker: NativeDateTimePicker,
     PdfView: NativePdfView,

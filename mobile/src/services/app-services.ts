@@ -1,3 +1,5 @@
+import type { PushToken } from '@plant-safety/domain/accounts/account-schema';
+import type { ChannelId, PushData } from '@plant-safety/domain/push/push-schema';
 import type { Clock, Instant } from '@plant-safety/domain/time/instant';
 import type { Language } from '@plant-safety/domain/users/user-schema';
 import type { ComponentType, PropsWithChildren, Ref } from 'react';
@@ -93,6 +95,39 @@ export interface KeyboardService {
   StickyView: ComponentType<ViewProps>;
 }
 
+export interface LocalNotification {
+  title: string;
+  body: string;
+  urgent: boolean;
+  data: PushData;
+}
+
+export interface Reminder extends LocalNotification {
+  /** Positive. A delay, unlike a time, is independent of the error of the phone's clock. */
+  delayMs: number;
+}
+
+export interface PushService {
+  /** Creates or renames the Android channels. Android asks for the permission only when a channel exists. */
+  createChannels(names: Record<ChannelId, string>): Promise<void>;
+  getPermission(): Promise<PermissionStatus>;
+  requestPermission(): Promise<unknown>;
+  /** Rejects without Google services, and may never settle without internet. */
+  getToken(): Promise<PushToken>;
+  deleteToken(): Promise<void>;
+  /** Reports a rotated token, and may repeat the current one. */
+  subscribeToTokens(listener: (token: PushToken) => void): () => void;
+  /** `handlePush` receives the data of a remote push in the foreground, and returns whether the system shows it. */
+  setPushHandler(handlePush: (data: unknown) => boolean): () => void;
+  /** First reports the last tap that had no listener, such as the one that launched the app. */
+  subscribeToTaps(listener: (data: unknown) => void): () => void;
+  showNotification(notification: LocalNotification): Promise<void>;
+  /** Empties the app's part of the system's notification list. */
+  dismissNotifications(): Promise<void>;
+  /** The system shows a reminder also when the app is closed or offline. */
+  replaceReminders(reminders: Reminder[]): Promise<void>;
+}
+
 /** Everything that differs between a phone, the browser preview and tests. */
 export interface AppServices {
   defaultServerUrl: string;
@@ -107,6 +142,7 @@ export interface AppServices {
   secureStore: SecureStore;
   files: FileService;
   camera: CameraService;
+  push: PushService;
   keyboard: KeyboardService;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   PdfView: ComponentType<PdfViewProps>;

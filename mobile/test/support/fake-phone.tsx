@@ -1,6 +1,7 @@
 import { toInstant, toLocalDateTime } from '@plant-safety/domain/time/plant-time';
 import { Fragment, useImperativeHandle } from 'react';
 import { ScrollView, TextInput, View } from 'react-native';
+import { FakePushService } from '../features/push/fake-push-service';
 import { FakeDevice } from './fake-device';
 
 function PhotoView({ ref }) {
@@ -25,6 +26,7 @@ function PdfView({ uri }) {
 export class FakePhone extends FakeDevice {
   cameraPermission = 'granted';
   timeZone = 'Asia/Shanghai';
+  readonly push = new FakePushService();
   readonly openSystemSettings = jest.fn();
 
   createAppServices(defaultServerUrl) {
@@ -39,6 +41,7 @@ export class FakePhone extends FakeDevice {
         PhotoView,
         ScannerView,
       },
+      push: this.push,
       keyboard: { Provider: Fragment, ScrollView, AvoidingView: View, StickyView: View },
       DateTimePicker,
       PdfView,

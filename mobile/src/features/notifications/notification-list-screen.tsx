@@ -11,25 +11,25 @@ import { Badge } from '../../ui/badge';
 import { IconTile } from '../../ui/icon';
 import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
-import { openRecord } from '../../ui/navigation';
 import { RECORD_ICONS } from '../../ui/records/record-icons';
 import { RecordListScreen } from '../../ui/records/record-list-screen';
 import { Text } from '../../ui/text';
 import { useAction } from '../../ui/use-action';
 import { notificationCommands } from './notification-commands';
+import { openNotificationTarget } from './notification-navigation';
 import { useUnreadNotifications } from './use-notifications';
 
 const NotificationRow = memo(function NotificationRow({ notification }: { notification: Notification }): ReactElement {
   const t = useTranslate();
   const { queueCommand } = useSession();
   const { formatTime } = useTimeFormatter();
-  const { id, recordType, recordId, read, urgent } = notification;
+  const { id, recordType, read, urgent } = notification;
   // A newer server can name a record type that this release lacks.
   const isKnownType = isRecordType(recordType);
   const unreadTone = urgent ? 'danger' : 'brand';
 
   const opening = useAction(async () => {
-    if (isKnownType) openRecord(recordType, recordId);
+    openNotificationTarget(notification);
     if (!read) await queueCommand(notificationCommands.markRead, id, {});
   });
 

@@ -8,6 +8,7 @@ import { SessionContext, usePlantState, useSession } from '../../session/use-ses
 import { ScreenBannerContext } from '../../ui/screens/screen';
 import { useLanguageSync } from '../accounts/use-language-sync';
 import { SyncBanner } from '../outbox/sync-banner';
+import { PushProvider } from '../push/push-provider';
 import { FirstDownloadScreen } from './first-download-screen';
 
 const syncBanner = <SyncBanner />;
@@ -16,7 +17,9 @@ function MemberStack(): ReactElement {
   useLanguageSync();
   return (
     <ScreenBannerContext value={syncBanner}>
-      <Stack screenOptions={{ headerShown: false }} />
+      <PushProvider>
+        <Stack screenOptions={{ headerShown: false }} />
+      </PushProvider>
     </ScreenBannerContext>
   );
 }

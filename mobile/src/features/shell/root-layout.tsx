@@ -4,8 +4,10 @@ import type { ReactElement } from 'react';
 import { useAccount } from '../../session/use-account';
 import { useTheme } from '../../ui/theme';
 import { ToastHost } from '../../ui/toast';
+import { usePendingLogouts } from '../push/use-pending-logouts';
 
 export function RootLayout(): ReactElement {
+  usePendingLogouts();
   const { scheme, colors } = useTheme();
   const isSignedIn = useAccount(({ session }) => session !== null);
   const isMember = useAccount(({ session }) => Boolean(session?.plantId));
