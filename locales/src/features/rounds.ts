@@ -1,5 +1,103 @@
 import type { ErrorMessages, MessageTree } from '../message-types';
 
-export const roundMessages = {} satisfies MessageTree;
+export const roundMessages = {
+  title: ['Inspection rounds', '巡检'],
+  round: ['Round', '巡检'],
+  start: ['Start round', '开始巡检'],
+  continue: ['Continue round', '继续巡检'],
+  correct: ['Correct a result', '更正结果'],
+  saveResult: ['Checkpoint result', '检查点结果'],
+  submit: ['Submit round', '提交巡检'],
+  progress: ['{{done}} of {{total}} checked', '已检 {{done}}/{{total}}'],
+  due: ['Due {{time}}', '{{time}} 到期'],
+  opens: ['Opens {{time}}', '{{time}} 开始'],
+  states: {
+    upcoming: ['Upcoming', '未到时间'],
+    pending: ['To do', '待巡检'],
+    in_progress: ['In progress', '巡检中'],
+    overdue: ['Overdue', '已逾期'],
+    done: ['Done', '已完成'],
+    late: ['Done late', '逾期完成'],
+    cancelled: ['Cancelled', '已取消'],
+  },
+  list: {
+    searchPlaceholder: ['Search routes', '搜索路线'],
+    history: ['History', '历史'],
+    emptyText: ['Rounds appear here when an inspection route is due.', '巡检路线到期时，任务会显示在这里。'],
+  },
+  limits: {
+    range: ['{{min}} to {{max}}', '{{min}}～{{max}}'],
+    min: ['at least {{min}}', '不低于 {{min}}'],
+    max: ['at most {{max}}', '不高于 {{max}}'],
+    above: ['{{deviation}} above the limit', '超出上限 {{deviation}}'],
+    below: ['{{deviation}} below the limit', '低于下限 {{deviation}}'],
+    normal: ['Normal: {{limits}}', '正常范围：{{limits}}'],
+    line: ['Limit {{limit}}', '限值 {{limit}}'],
+  },
+  result: {
+    ok: ['OK', '正常'],
+    normal: ['Normal', '正常'],
+    abnormal: ['Abnormal', '异常'],
+    drifting: ['Drifting', '趋势异常'],
+    driftText: ['At this rate it passes the limit within two rounds.', '按此趋势，两次巡检内将超限。'],
+    skipped: ['Not checked', '未检查'],
+    notScanned: ['Not scanned', '未扫码'],
+    empty: ['No result yet', '尚未填写'],
+    earlier: ['Earlier: {{value}}, {{name}}, {{time}}', '此前：{{value}}，{{name}}，{{time}}'],
+    abnormalCount: ['{{total}} abnormal', '{{total}} 项异常'],
+  },
+  run: {
+    position: ['Checkpoint {{index}} of {{total}}', '第 {{index}} 个检查点，共 {{total}} 个'],
+    overview: ['All checkpoints', '全部检查点'],
+    scannedAt: ['Scanned {{time}}', '{{time}} 已扫码'],
+    scanInstruction: ['Scan the label {{code}}', '请扫描标签 {{code}}'],
+    skipScan: ['Continue without scanning', '不扫码继续'],
+    unknownCode: ["This code isn't on this route.", '该二维码不属于本路线。'],
+    otherCode: ['This code is for checkpoint {{index}}: {{name}}', '该二维码属于第 {{index}} 个检查点：{{name}}'],
+    goThere: ['Tap to check that one now.', '点击可直接检查该点。'],
+    previousReading: ['Last: {{value}} at {{time}}', '上次 {{value}}（{{time}}）'],
+    next: ['Next', '下一项'],
+    backspace: ['Delete last digit', '删除'],
+    minus: ['Minus', '负号'],
+    decimalPoint: ['Decimal point', '小数点'],
+    cannotCheck: ["Can't check", '无法检查'],
+    skipReasons: {
+      stopped: ['Equipment stopped', '设备停运'],
+      noAccess: ['No access', '无法进入'],
+      unreadable: ['Gauge unreadable', '仪表无法读数'],
+    },
+    alreadyReported: ['Already reported', '已有未闭环隐患'],
+    incomplete_one: ['{{count}} checkpoint has no result', '还有 {{count}} 个检查点未填写'],
+    incomplete_other: ['{{count}} checkpoints have no result', '还有 {{count}} 个检查点未填写'],
+    resultRequired: ['Needs a result', '需要填写'],
+    submitted: ['Round complete', '巡检已完成'],
+  },
+  hazard: {
+    above: ['{{name}} above limit', '{{name}}超上限'],
+    below: ['{{name}} below limit', '{{name}}低于下限'],
+    abnormal: ['Abnormal: {{name}}', '异常：{{name}}'],
+    reading: [
+      'Read {{value}} at {{time}}.\nNormal range is {{limits}}.',
+      '{{time}} 读数 {{value}}。\n正常范围：{{limits}}。',
+    ],
+    observation: ['Found abnormal at {{time}} on {{route}}.', '{{time}} 在{{route}}中发现异常。'],
+  },
+  history: {
+    emptyText: [
+      'Results appear here once a route checks this equipment.',
+      '有巡检路线检查该设备后，结果会显示在这里。',
+    ],
+    trendsUnavailable: ['Trends need a connection. Tap to try again.', '查看趋势需要联网，点击重试。'],
+  },
+  notifications: {
+    abnormal: ['Abnormal result on {{route}}', '{{route}}发现异常'],
+    overdue: ['Round overdue', '巡检已逾期'],
+  },
+} satisfies MessageTree;
 
-export const roundErrors: ErrorMessages = {};
+export const roundErrors: ErrorMessages = {
+  invalid_reading: ['This is not a complete number.', '请输入完整的数字。'],
+  round_incomplete: ['Every checkpoint needs a result first.', '请先填写所有检查点的结果。'],
+  round_not_open: ['This round has not opened yet.', '本次巡检还未到开始时间。'],
+  unknown_checkpoint: ['This checkpoint is not on the route.', '该检查点不在路线中。'],
+};

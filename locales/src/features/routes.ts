@@ -1,5 +1,63 @@
 import type { ErrorMessages, MessageTree } from '../message-types';
 
-export const routeMessages = {} satisfies MessageTree;
+export const routeMessages = {
+  title: ['Inspection routes', '巡检路线'],
+  route: ['Route', '巡检路线'],
+  add: ['New route', '新建路线'],
+  edit: ['Edit route', '编辑路线'],
+  archive: ['Archive route', '归档路线'],
+  archiveText: ['Its unstarted rounds are cancelled. Past rounds are kept.', '未开始的巡检将被取消，历史巡检会保留。'],
+  pause: ['Pause route', '暂停路线'],
+  resume: ['Resume route', '恢复路线'],
+  active: ['Active', '执行中'],
+  paused: ['Paused', '已暂停'],
+  searchPlaceholder: ['Search routes or checkpoints', '搜索路线或检查点'],
+  emptyText: [
+    'A route lists what to check, in walking order. Rounds are created from it.',
+    '路线按行走顺序列出检查内容，巡检任务据此自动生成。',
+  ],
+  name: ['Route name', '路线名称'],
+  frequency: ['How often', '巡检频次'],
+  frequencies: {
+    interval: ['By the hour', '按小时'],
+    shift: ['Every shift', '每班'],
+    daily: ['Daily', '每天'],
+    weekly: ['Weekly', '每周'],
+  },
+  interval: ['Interval', '间隔'],
+  dueTime: ['Due by', '截止时间'],
+  dueWeekday: ['Due on', '截止日'],
+  weekdayNames: ['Monday Tuesday Wednesday Thursday Friday Saturday Sunday', '周一 周二 周三 周四 周五 周六 周日'],
+  schedules: {
+    interval: ['Every {{hours}} h', '每 {{hours}} 小时'],
+    shift: ['Every shift', '每班'],
+    daily: ['Daily by {{time}}', '每天 {{time}} 前'],
+    weekly: ['{{weekday}}s by {{time}}', '每{{weekday}} {{time}} 前'],
+  },
+  nextDue: ['Next round due: {{time}}', '下一次巡检截止：{{time}}'],
+  assignees: ['Inspectors', '巡检人员'],
+  supervisorsOnly: ['Supervisors only', '仅主管'],
+  checkpoints: ['Checkpoints', '检查点'],
+  checkpointCount_one: ['{{count}} checkpoint', '{{count}} 个检查点'],
+  checkpointCount_other: ['{{count}} checkpoints', '{{count}} 个检查点'],
+  checkpoint: {
+    add: ['Add checkpoint', '添加检查点'],
+    edit: ['Edit checkpoint', '编辑检查点'],
+    remove: ['Remove checkpoint', '移除检查点'],
+    moveUp: ['Move {{name}} up', '上移{{name}}'],
+    moveDown: ['Move {{name}} down', '下移{{name}}'],
+    name: ['What to check', '检查内容'],
+    kind: ['Type', '类型'],
+    kinds: { numeric: ['Reading', '读数'], boolean: ['OK / Abnormal', '正常 / 异常'] },
+    unit: ['Unit', '单位'],
+    min: ['Min', '下限'],
+    max: ['Max', '上限'],
+    qrCode: ['QR code text', '二维码内容'],
+    qrCodeDefault: ['The equipment tag, or a new code', '默认使用设备位号或自动生成'],
+  },
+} satisfies MessageTree;
 
-export const routeErrors: ErrorMessages = {};
+export const routeErrors: ErrorMessages = {
+  max_below_min: ['The maximum is below the minimum.', '上限不能低于下限。'],
+  unknown_route_version: ['This version of the route does not exist.', '该路线版本不存在。'],
+};

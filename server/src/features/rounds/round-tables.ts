@@ -1,1 +1,7 @@
-export type RoundTables = Record<never, never>;
+import type { Result, Round } from '@plant-safety/domain/rounds/round-schema';
+import type { Generated } from 'kysely';
+
+export interface RoundTables {
+  rounds: Omit<Round, 'results'>;
+  results: Result & { plantId: Generated<string>; receiptIndex: Generated<number> };
+}

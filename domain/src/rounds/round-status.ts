@@ -1,0 +1,49 @@
+import type { Checkpoint } from '../routes/route-schema';
+import { compareInstants, type Instant } from '../time/instant';
+import type { Result, Round, RoundState } from './round-schema';
+
+/** Reads `overdueAt` itself, so that an offline phone shows an overdue round on time. */
+export function getRoundState(round: Round, now: Instant): RoundState {
+  const isRunning = round.state === 'pending' || round.state === 'in_progress';
+  return isRunning && round.overdueAt < now ? 'overdue' : round.state;
+}
+
+export function isRoundOpen(round: Round, now: Instant): boolean {
+  return round.state !== 'done' && round.state !== 'cancelled' && round.opensAt <= now;
+}
+
+export function isRoundLate({ completedAt, overdueAt }: Round): boolean {
+  return completedAt !== null && completedAt > overdueAt;
+}
+
+/** The result that counts for each checkpoint id. */
+export function getLatestResults(round: Round): Map<string, Result> {
+  return new Map(round.results.map((result) => [result.checkpointId, result]));
+}
+
+export function listEmptyCheckpoints(round: Round, checkpoints: Checkpoint[]): Checkpoint[] {
+  const latestResults = getLatestResults(round);
+  return checkpoints.filter(({ id }) => !latestResults.has(id));
+}
+
+/** The open rounds with only the latest overdue one of each route: started ones first, overdue ones last. */
+export function listDueRounds(rounds: Round[], now: Instant): Round[] {
+  const openRounds = rounds
+    .filter((round) => isRoundOpen(round, now))
+    .sort((first, second) => compareInstants(first.dueAt, second.dueAt));
+  const currentRounds = openRounds.filter((round) => getRoundState(round, now) !== 'overdue');
+  const overdueRounds = openRounds.filter((round) => getRoundState(round, now) === 'overdue');
+  const dueRounds = [...currentRounds, ...new Map(overdueRounds.map((round) => [round.routeId, round])).values()];
+  return [...dueRounds.filter((round) => round.startedAt), ...dueRounds.filter((round) => !round.startedAt)];
+}
+
+/** The checkpoint's readings in `otherRounds` that count and have its current unit, in time order. */
+export function listPreviousReadings(otherRounds: Round[], checkpoint: Checkpoint): { at: Instant; value: number }[] {
+  const readings = otherRounds.flatMap((round) => {
+    const result = round.results.findLast(({ checkpointId }) => checkpointId === checkpoint.id);
+    return typeof result?.value === 'number' && result.unit === checkpoint.unit
+      ? [{ at: result.at, value: result.value }]
+      : [];
+  });
+  return readings.sort((first, second) => compareInstants(first.at, second.at));
+}

@@ -1,0 +1,131 @@
+import type { Page } from '@plant-safety/domain/records/list-schemas';
+import { DRIFT_READING_COUNT } from '@plant-safety/domain/rounds/reading-limits';
+import type { Result, Round, RoundFilter } from '@plant-safety/domain/rounds/round-schema';
+import { addDuration, DAY_MS, type Instant } from '@plant-safety/domain/time/instant';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import { selectPage } from '../../database/pagination';
+import { assertOneRowUpdated, requireRow } from '../../database/row-assertions';
+import { lockRows } from '../../database/row-locks';
+import type { Tables, Transaction } from '../../database/tables';
+import type { RequestContext } from '../../database/transaction-context';
+import { getRetentionStart, matchChangedIds, type ChangedIds } from '../../sync/working-set';
+
+export type RoundRow = Tables['rounds'];
+
+const INSERT_BATCH_SIZE = 1000;
+
+const resultsColumn = sql<Result[]>`(
+  select coalesce(json_agg(result), '[]') from (
+    select id, round_id, checkpoint_id, checkpoint_name, equipment_id, risk_point_id, parameter_id, unit, min, max,
+      value, skip_reason, abnormal, drifting, scanned, photo_urls, note, user_id,
+      format_instant(at) as at, format_instant(received_at) as received_at
+    from results
+    where round_id = rounds.id
+    order by results.at, receipt_index
+  ) as result
+)`.as('results');
+
+function selectRounds(transaction: Transaction): SelectQueryBuilder<Tables, 'rounds', Round> {
+  return transaction.selectFrom('rounds').selectAll().select(resultsColumn);
+}
+
+export async function getRound(transaction: Transaction, roundId: string): Promise<Round> {
+  return requireRow(await selectRounds(transaction).where('id', '=', roundId).executeTakeFirst(), 'round', roundId);
+}
+
+export async function getRoundForUpdate(transaction: Transaction, roundId: string): Promise<Round> {
+  await lockRows(transaction, 'rounds', [roundId]);
+  return getRound(transaction, roundId);
+}
+
+export function listRounds(transaction: Transaction, filter: RoundFilter): Promise<Page<Round>> {
+  return selectPage(selectRounds(transaction), filter, { timeColumn: 'dueAt', searchExpressions: ['routeName'] });
+}
+
+/** For the user's routes and areas: the rounds from 24 h back, recent overdue ones, and those that drift detection needs. */
+export function listWorkingSetRounds(
+  { transaction, actor, now }: RequestContext,
+  changedIds: ChangedIds,
+): Promise<Round[]> {
+  const isUserRoute =
+    actor.areaIds.length === 0
+      ? sql`true`
+      : sql`(routes.area_id = any(${actor.areaIds}) or routes.id in (select route_id from route_assignees where user_id = ${actor.id}))`;
+  const hasChangedRound = changedIds
+    ? sql`routes.id in (select route_id from rounds where id = any(${changedIds}))`
+    : sql`true`;
+  const isInWorkingSet = sql<boolean>`id = any(array(
+    select recent.id from routes, lateral (
+      select id from rounds
+      where route_id = routes.id and due_at >= ${getRetentionStart(now)}
+        and (due_at >= ${addDuration(now, -DAY_MS)} or state in ('pending', 'in_progress', 'overdue'))
+      union all (
+        select id from rounds where route_id = routes.id and completed_at is not null
+        order by completed_at desc limit ${sql.lit(DRIFT_READING_COUNT - 1)}
+      )
+    ) as recent
+    where ${isUserRoute} and ${hasChangedRound}
+  ))`;
+  return selectRounds(transaction).where(matchChangedIds(changedIds)).where(isInWorkingSet).execute();
+}
+
+/** The rounds that are not cancelled and whose grace period has not ended. */
+export function listScheduledRounds(transaction: Transaction, routeIds: string[], now: Instant): Promise<RoundRow[]> {
+  return transaction
+    .selectFrom('rounds')
+    .selectAll()
+    .where('state', 'in', ['pending', 'in_progress', 'done'])
+    .where('overdueAt', '>=', now)
+    .where('routeId', 'in', routeIds)
+    .execute();
+}
+
+/** Skips a round whose period already has one. */
+export async function insertRounds(transaction: Transaction, rounds: Round[]): Promise<void> {
+  for (let startIndex = 0; startIndex < rounds.length; startIndex += INSERT_BATCH_SIZE) {
+    const rows = rounds.slice(startIndex, startIndex + INSERT_BATCH_SIZE).map(({ results, ...row }) => row);
+    await transaction
+      .insertInto('rounds')
+      .values(rows)
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  }
+}
+
+export async function updateRoundProgress(
+  transaction: Transaction,
+  { id, state, assigneeId, startedAt, completedAt }: Round,
+): Promise<void> {
+  const update = transaction
+    .updateTable('rounds')
+    .set({ state, assigneeId, startedAt, completedAt })
+    .where('id', '=', id);
+  assertOneRowUpdated(await update.executeTakeFirst());
+}
+
+/** Skips a round that a concurrent result has started. */
+export async function updatePendingRounds(
+  transaction: Transaction,
+  rounds: RoundRow[],
+  columns: Partial<RoundRow>,
+): Promise<void> {
+  if (rounds.length === 0) return;
+  const roundIds = rounds.map(({ id }) => id);
+  await transaction
+    .updateTable('rounds')
+    .set(columns)
+    .where('id', 'in', roundIds)
+    .where('state', '=', 'pending')
+    .execute();
+}
+
+/** Returns the rounds that became overdue. */
+export function updateOverdueRounds(transaction: Transaction, now: Instant): Promise<RoundRow[]> {
+  return transaction
+    .updateTable('rounds')
+    .set({ state: 'overdue' })
+    .where('state', 'in', ['pending', 'in_progress'])
+    .where('overdueAt', '<', now)
+    .returningAll()
+    .execute();
+}
