@@ -18,5 +18,8 @@ export function parseDecimal(text: string): number | null {
 export function formatDecimal(value: number): string {
   const integerDigitCount = Math.trunc(Math.abs(value)).toString().length;
   const fractionDigitCount = Math.min(9, Math.max(1, MAX_DIGIT_COUNT - integerDigitCount));
-  return value.toFixed(fractionDigitCount).replace(/\.?0+$/, '');
+  return value
+    .toFixed(fractionDigitCount)
+    .replace(/\.?0+$/, '')
+    .replace(/^-0$/, '0');
 }

@@ -1,7 +1,7 @@
 import { ConflictError } from '@plant-safety/domain/errors/domain-errors';
 import { listReferencedFileIds } from '@plant-safety/domain/files/file-schema';
 import type { WriteMethod } from '../api/api-client';
-import { NetworkError } from '../api/api-errors';
+import { ApiError, NetworkError } from '../api/api-errors';
 import { UPLOAD_COMMAND_NAME } from '../store/plant-store';
 import { listUnsentCommands } from './pending-commands';
 import type { SyncContext } from './sync-context';
@@ -67,7 +67,9 @@ export class OnlineCommandRunner {
     try {
       return await this.context.api.requestJson<Result>({ ...request, idempotencyKey });
     } catch (error) {
-      if (error instanceof NetworkError) this.unansweredRequest = { fingerprint, idempotencyKey };
+      // A 5xx can follow a commit whose confirmation the server did not receive.
+      const isRefused = error instanceof ApiError && error.status < 500;
+      if (!isRefused) this.unansweredRequest = { fingerprint, idempotencyKey };
       throw error;
     }
   }

@@ -5,7 +5,13 @@ import type { Logger } from 'pino';
 import type { Database, Tables } from './tables';
 
 const POOL_SIZE = 16;
-const CONNECTION_TIMEOUT_MS = 10_000;
+
+/** TCP keep-alive detects a database host that disappears without closing its connections. */
+export const CONNECTION_OPTIONS = {
+  connectionTimeoutMillis: 10_000,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+};
 
 /** Converts `2027-01-12 02:00:00.5+00` without constructing a Date, which dominates the cost of a list. */
 function parseInstant(text: string): Instant {
@@ -23,7 +29,7 @@ export function connectDatabase(databaseUrl: string, logger: Logger): Database {
   const pool = new Pool({
     connectionString: databaseUrl,
     max: POOL_SIZE,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    ...CONNECTION_OPTIONS,
     options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off',
     types: typeParsers,
   });

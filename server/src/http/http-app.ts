@@ -19,17 +19,32 @@ import type { HttpApp } from './route-types';
 
 const MIN_COMPRESSED_BYTE_COUNT = 64 * 1024;
 
-function addRequestHooks(app: HttpApp, { clock }: ServerDependencies): void {
-  app.addHook('onRequest', async (request, reply) => {
-    // Android caches every response that does not say no-store.
-    void reply.headers({ [SERVER_TIME_HEADER]: clock.getTime(), 'cache-control': 'no-store' });
-    if (getIdempotencyKey(request)) void reply.header(IDEMPOTENCY_KEY_HEADER, request.headers[IDEMPOTENCY_KEY_HEADER]);
-    if (!request.is404 && !request.routeOptions.config.isPublic) getBearerToken(request);
-  });
+function getApiHeaders({ clock }: ServerDependencies): Record<string, string> {
+  // Android caches every response that does not say no-store.
+  return { [SERVER_TIME_HEADER]: clock.getTime(), 'cache-control': 'no-store' };
+}
 
-  // A command without parameters may omit its body.
+/** A command without parameters may omit its body, with or without a Content-Type header. */
+function acceptEmptyBodies(app: HttpApp): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) => {
+    void parseJson(request, body || '{}', done);
+  });
   app.addHook('preValidation', async (request) => {
     request.body ??= {};
+  });
+}
+
+const describeRoute: typeof jsonSchemaTransform = (options) => {
+  const { schema, url } = jsonSchemaTransform(options);
+  return { url, schema: options.route.config?.isPublic ? { ...schema, security: [] } : schema };
+};
+
+function addRequestHooks(app: HttpApp, dependencies: ServerDependencies): void {
+  app.addHook('onRequest', async (request, reply) => {
+    void reply.headers(getApiHeaders(dependencies));
+    if (getIdempotencyKey(request)) void reply.header(IDEMPOTENCY_KEY_HEADER, request.headers[IDEMPOTENCY_KEY_HEADER]);
+    if (!request.is404 && !request.routeOptions.config.isPublic) getBearerToken(request);
   });
 
   // The query string is omitted because it contains users' search text.
@@ -49,7 +64,8 @@ export async function createHttpApp(
     loggerInstance,
     logController: new LogController({ disableRequestLogging: true }),
     forceCloseConnections: true,
-    frameworkErrors: handleError,
+    // These errors precede the request hooks.
+    frameworkErrors: (error, request, reply) => handleError(error, request, reply.headers(getApiHeaders(dependencies))),
   }).withTypeProvider<ZodTypeProvider>();
 
   app.setValidatorCompiler<ZodType>(({ schema }) => (input) => {
@@ -77,9 +93,10 @@ export async function createHttpApp(
       components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
       security: [{ session: [] }],
     },
-    transform: jsonSchemaTransform,
+    transform: describeRoute,
   });
   drainRequestsOnClose(app);
+  acceptEmptyBodies(app);
   addRequestHooks(app, dependencies);
   decorateRequests(app, database, dependencies.clock);
 

@@ -1,6 +1,7 @@
 import { EventEmitter } from 'node:events';
 import { Client } from 'pg';
 import type { Logger } from 'pino';
+import { CONNECTION_OPTIONS } from '../database/connection';
 
 /** `plantId` is null after a reconnection, when any plant may have changed. */
 type ChangeHandler = (plantId: string | null) => void;
@@ -20,7 +21,7 @@ export class ChangeListener {
   ) {}
 
   async start(): Promise<void> {
-    const client = new Client({ connectionString: this.databaseUrl, keepAlive: true });
+    const client = new Client({ connectionString: this.databaseUrl, ...CONNECTION_OPTIONS });
     this.client = client;
     client.on('error', (error) => this.logger.warn(`change listener disconnected: ${error.message}`));
     client.once('end', () => this.scheduleReconnection());

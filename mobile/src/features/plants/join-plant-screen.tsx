@@ -1,6 +1,8 @@
 import type { Invite } from '@plant-safety/domain/plants/invite-link';
-import { joinInputSchema, plantInputSchema, type Plant } from '@plant-safety/domain/plants/plant-schema';
+import { joinInputSchema, plantInputSchema } from '@plant-safety/domain/plants/plant-schema';
+import type { User } from '@plant-safety/domain/users/user-schema';
 import { useState, type ReactElement } from 'react';
+import { ApiError } from '../../api/api-errors';
 import { useServices } from '../../services/services-context';
 import { useAccount, useAccountApi, useTranslate } from '../../session/use-account';
 import { Button } from '../../ui/button';
@@ -19,11 +21,17 @@ import { TimeZoneField } from './time-zone-field';
 function useMembershipRequest(path: string): (body: object) => Promise<void> {
   const api = useAccountApi();
   const { session, updateAccount } = useAccount((account) => account);
-  // A user enters a plant once, so every attempt shares one key.
-  const [idempotencyKey] = useState(useServices().generateId);
   return async (body) => {
-    const plant = await api.requestJson<Plant>({ method: 'POST', path, body, idempotencyKey });
-    await updateAccount({ session: session && { ...session, plantId: plant.id }, inviteCode: '' });
+    try {
+      await api.requestJson({ method: 'POST', path, body });
+    } catch (error) {
+      const errorCode = error instanceof ApiError ? error.code : null;
+      if (errorCode === 'no_session') return updateAccount({ session: null, isSessionExpired: true });
+      // The user is already a member after a lost response, or after joining on another phone.
+      if (errorCode !== 'already_member') throw error;
+    }
+    const { plantId } = await api.requestJson<User>({ path: '/me' });
+    await updateAccount({ session: session && { ...session, plantId }, inviteCode: '' });
   };
 }
 
