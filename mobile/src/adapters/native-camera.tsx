@@ -1,7 +1,8 @@
-import { useImperativeHandle, useSyncExternalStore, type ReactElement } from 'react';
+import { useImperativeHandle, useState, useSyncExternalStore, type ReactElement } from 'react';
 import { AppState, StyleSheet } from 'react-native';
 import {
   Camera,
+  CommonResolutions,
   useCameraDevice,
   useCameraPermission,
   usePhotoOutput,
@@ -21,6 +22,7 @@ function subscribeToAppState(listener: () => void): () => void {
 function BackCamera({ output, isTorchOn }: { output: CameraOutput; isTorchOn: boolean }): ReactElement | null {
   const device = useCameraDevice('back');
   const isActive = useSyncExternalStore(subscribeToAppState, () => AppState.currentState === 'active');
+  const [isRunning, setIsRunning] = useState(false);
   // The device is undefined while the device list loads.
   if (!device) return null;
   const torchMode = isTorchOn ? 'on' : 'off';
@@ -30,15 +32,20 @@ function BackCamera({ output, isTorchOn }: { output: CameraOutput; isTorchOn: bo
       device={device}
       isActive={isActive}
       outputs={[output]}
-      torchMode={device.hasTorch ? torchMode : undefined}
+      onStarted={() => setIsRunning(true)}
+      onStopped={() => setIsRunning(false)}
+      // The library applies torchMode only when it changes, and a session that stops turns the torch off.
+      torchMode={device.hasTorch && isRunning ? torchMode : undefined}
+      // Android's default SurfaceView supports neither the frame's clipping nor a sheet's fade.
+      implementationMode="compatible"
       enableNativeTapToFocusGesture
     />
   );
 }
 
 function PhotoView({ ref, isTorchOn }: PhotoViewProps): ReactElement {
-  // The iOS default is HEIC, which the server does not read.
-  const output = usePhotoOutput({ containerFormat: 'jpeg' });
+  // The defaults are HEIC on iOS, which the server does not read, and 12 megapixels, which take 48 MB to resize.
+  const output = usePhotoOutput({ containerFormat: 'jpeg', targetResolution: CommonResolutions.FHD_4_3 });
   useImperativeHandle(ref, () => ({
     async capturePhoto() {
       const { filePath } = await output.capturePhotoToFile({}, {});

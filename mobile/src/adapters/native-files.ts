@@ -25,8 +25,11 @@ function moveToDocuments(file: File, fileName: string): Promise<void> {
 
 export const nativeFiles: FileService = {
   async storePhoto(sourceUri, fileName) {
-    const image = await ImageManipulator.manipulate(sourceUri).resize({ width: PHOTO_WIDTH }).renderAsync();
+    const context = ImageManipulator.manipulate(sourceUri).resize({ width: PHOTO_WIDTH });
+    const image = await context.renderAsync();
     const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: PHOTO_QUALITY });
+    // Each holds a native bitmap until it is released or garbage-collected.
+    context.release();
     image.release();
     await moveToDocuments(new File(uri), fileName);
     new File(sourceUri).delete();

@@ -3,6 +3,7 @@ import { getCalendars, getLocales } from 'expo-localization';
 import { fetch } from 'expo/fetch';
 import { Linking } from 'react-native';
 import type { AppServices } from '../services/app-services';
+import { createCompleteBodyFetch } from './complete-body-fetch';
 import { nativeCamera } from './native-camera';
 import { NativeDateTimePicker } from './native-date-time-picker';
 import { nativeFiles } from './native-files';
@@ -20,7 +21,7 @@ export function createNativeServices(): AppServices {
     deviceTimeZone: getCalendars()[0].timeZone ?? 'UTC',
     clock: { getTime: () => new Date().toISOString() },
     generateId: randomUUID,
-    fetch,
+    fetch: createCompleteBodyFetch(fetch),
     subscribeToNetworkChanges,
     openDatabase: openSqliteDatabase,
     openSystemSettings: () => void Linking.openSettings(),
