@@ -1,0 +1,77 @@
+/** The keys of the built-in safety measures of each permit type. Their texts are messages. */
+export const CHECKLISTS = {
+  hot_work: [
+    'equipment_purged',
+    'blinds_fitted',
+    'drains_covered',
+    'combustibles_removed',
+    'sparks_contained',
+    'cylinders_spaced',
+    'welder_earthed',
+    'extinguishers_ready',
+    'no_nearby_release',
+    'detector_on_site',
+  ],
+  confined_space: [
+    'space_isolated',
+    'space_purged',
+    'space_ventilated',
+    'drives_locked_out',
+    'access_clear',
+    'continuous_detector',
+    'rescue_equipment',
+    'communications_agreed',
+    'entrance_cordoned',
+  ],
+  work_at_height: [
+    'worker_fit',
+    'harness_worn',
+    'tools_tethered',
+    'scaffold_checked',
+    'levels_separated',
+    'roof_checked',
+    'lighting_adequate',
+    'wind_below_force_5',
+    'ground_cordoned',
+  ],
+  lifting: [
+    'lift_plan',
+    'gear_inspected',
+    'signaller_named',
+    'ground_bearing',
+    'load_within_rating',
+    'clear_of_lines',
+    'wind_below_force_6',
+    'radius_cordoned',
+  ],
+  electrical: [
+    'electrician_certified',
+    'supply_locked_out',
+    'explosion_proof',
+    'residual_current_device',
+    'panel_earthed',
+    'cables_protected',
+    'current_within_rating',
+  ],
+  excavation: [
+    'services_located',
+    'outline_marked',
+    'sides_shored',
+    'barriers_and_lamps',
+    'trench_access',
+    'deep_trench_rules',
+  ],
+  blinding: [
+    'line_depressurised',
+    'blind_rated',
+    'protective_equipment',
+    'non_sparking_tools',
+    'no_nearby_hot_work',
+    'single_job_on_line',
+  ],
+  road_closure: ['diversion_agreed', 'fire_service_informed', 'signs_and_barriers', 'night_lamps'],
+} as const;
+
+export const MEASURE_KEYS = Object.values(CHECKLISTS).flat();
+
+export type MeasureKey = (typeof MEASURE_KEYS)[number];

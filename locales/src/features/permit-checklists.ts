@@ -1,0 +1,75 @@
+import type { MeasureKey } from '@plant-safety/domain/permits/permit-checklists';
+import type { Message } from '../message-types';
+
+export const checklistMessages: Record<MeasureKey, Message> = {
+  // Hot work
+  equipment_purged: ['Equipment drained, cleaned and purged', '设备已排空、清洗并置换'],
+  blinds_fitted: ['Connected lines blinded', '相连管线已加装盲板'],
+  drains_covered: ['Drains, pits and trenches covered', '周围地漏、井口、地沟已封盖'],
+  combustibles_removed: ['Combustibles removed', '周围可燃物已清除'],
+  sparks_contained: ['Sparks contained', '已设接火、挡火措施'],
+  cylinders_spaced: ['Cylinders 5 m apart and 10 m from the flame', '气瓶相距 5 米，距火点 10 米'],
+  welder_earthed: ['Welding set earthed', '电焊机已接地'],
+  extinguishers_ready: ['Extinguishers at hand', '灭火器材已到位'],
+  no_nearby_release: [
+    'No venting within 30 m, draining within 15 m or painting within 10 m',
+    '30 米内不排气，15 米内不排液，10 米内不喷漆',
+  ],
+  detector_on_site: ['Gas detector on site', '现场配有气体检测仪'],
+  // Confined space
+  space_isolated: ['Every line blinded or disconnected', '所有管线已加盲板或断开'],
+  space_purged: ['Space emptied and purged', '空间内已清空并置换'],
+  space_ventilated: ['Ventilation running', '已保持通风'],
+  drives_locked_out: ['Drives locked out and tagged', '转动设备已断电、上锁挂牌'],
+  access_clear: ['Way in and out is clear', '出入口畅通'],
+  continuous_detector: ['Detector running continuously inside', '空间内连续检测气体'],
+  rescue_equipment: ['Protective and rescue equipment ready', '防护和救援器材已备齐'],
+  communications_agreed: ['Contact with the attendant tested', '与监护人的联络方式已确认'],
+  entrance_cordoned: ['Entrance cordoned off', '入口已设警戒'],
+  // Work at height
+  worker_fit: ['Workers fit for height', '作业人员身体状况适合登高'],
+  harness_worn: ['Harness worn and anchored above', '安全带已系好，高挂低用'],
+  tools_tethered: ['Tools tethered', '工具已系防坠绳'],
+  scaffold_checked: ['Scaffold or ladder checked', '脚手架或梯子已检查'],
+  levels_separated: ['Work on different levels separated', '上下层作业已隔离'],
+  roof_checked: ['Roof bears the load, or boards laid', '屋面可承重，或已铺设踏板'],
+  lighting_adequate: ['Enough light', '照明充足'],
+  wind_below_force_5: ['Wind below force 5', '风力低于五级'],
+  ground_cordoned: ['Area below cordoned off', '下方已设警戒'],
+  // Lifting
+  lift_plan: ['Lift plan agreed', '吊装方案已确认'],
+  gear_inspected: ['Crane and slings inspected', '起重机械和吊索具已检查'],
+  signaller_named: ['Signaller named', '已指定指挥人员'],
+  ground_bearing: ['Ground bears the outriggers', '支腿处地面承载力足够'],
+  load_within_rating: ['Load within the rating', '吊重未超过额定起重量'],
+  clear_of_lines: ['Clear of power and process lines', '已避开输电线路和工艺管线'],
+  wind_below_force_6: ['Wind below force 6', '风力低于六级'],
+  radius_cordoned: ['Lifting radius cordoned off', '吊装半径内已设警戒'],
+  // Electrical
+  electrician_certified: ['A certified electrician connects it', '由持证电工接线'],
+  supply_locked_out: ['Supply locked out for wiring', '接线前已断电上锁'],
+  explosion_proof: ['Equipment is explosion-proof for the zone', '电气设备符合区域防爆等级'],
+  residual_current_device: ['Residual-current device tested', '漏电保护器已试验'],
+  panel_earthed: ['Panel earthed and weatherproof', '配电箱已接地、防雨'],
+  cables_protected: ['Cables protected from damage', '电缆已做防损保护'],
+  current_within_rating: ['Load within the circuit rating', '用电负荷未超过线路容量'],
+  // Excavation
+  services_located: ['Buried cables and pipes located', '地下电缆和管线已查明'],
+  outline_marked: ['Outline marked out', '开挖范围已划线'],
+  sides_shored: ['Sides shored or sloped', '已支护或放坡'],
+  barriers_and_lamps: ['Barriers and warning lamps set', '已设围栏和警示灯'],
+  trench_access: ['Safe way in and out', '已设上下通道'],
+  deep_trench_rules: ['Confined space rules applied below 1.2 m', '深度超过 1.2 米按受限空间管理'],
+  // Blinding
+  line_depressurised: ['Line depressurised', '管线已泄压'],
+  blind_rated: ['Blind rated and numbered', '盲板规格合适并已编号'],
+  protective_equipment: ['Protective equipment suits the contents', '防护用品与介质相适应'],
+  non_sparking_tools: ['Non-sparking tools', '使用防爆工具'],
+  no_nearby_hot_work: ['No hot work within 30 m', '30 米内无动火作业'],
+  single_job_on_line: ['Only one job on this line', '同一管线仅此一处作业'],
+  // Road closure
+  diversion_agreed: ['Diversion agreed', '绕行路线已确认'],
+  fire_service_informed: ['Fire service told', '已告知消防部门'],
+  signs_and_barriers: ['Signs and barriers set', '已设标志和路障'],
+  night_lamps: ['Lamps set for the night', '已设夜间警示灯'],
+};
