@@ -32,7 +32,8 @@ export function useNotificationTaps(filter: AlertFilter): void {
     openNotificationTarget(data, currentPath);
     if (!data?.notificationId) return;
     filter.markSeen(data.notificationId);
-    pullAndMarkRead(data.notificationId).catch(console.warn);
+    // After a failure, the notification stays unread.
+    pullAndMarkRead(data.notificationId).catch(() => undefined);
   });
 
   useEffect(() => push.subscribeToTaps((payload) => handleTap(payload)), [push]);
