@@ -26,6 +26,12 @@ export function listEmptyCheckpoints(round: Round, checkpoints: Checkpoint[]): C
   return checkpoints.filter(({ id }) => !latestResults.has(id));
 }
 
+/** Of the checkpoints that share `qrCode`, the first without a result, else the first. */
+export function findCheckpointByCode(round: Round, checkpoints: Checkpoint[], qrCode: string): Checkpoint | undefined {
+  const matchingCheckpoints = checkpoints.filter((checkpoint) => checkpoint.qrCode === qrCode);
+  return listEmptyCheckpoints(round, matchingCheckpoints)[0] ?? matchingCheckpoints[0];
+}
+
 /** The open rounds with only the latest overdue one of each route: started ones first, overdue ones last. */
 export function listDueRounds(rounds: Round[], now: Instant): Round[] {
   const openRounds = rounds

@@ -35,6 +35,7 @@ export const commonMessages = {
   saved: ['Saved', '已保存'],
   search: ['Search', '搜索'],
   seeAll: ['See all', '全部'],
+  showMore: ['Show more', '加载更多'],
   showPassword: ['Show password', '显示密码'],
   submit: ['Submit', '提交'],
   timeline: ['Timeline', '处理记录'],

@@ -1,10 +1,11 @@
 import type { Page } from '@plant-safety/domain/records/list-schemas';
 import type { RecordsByType } from '@plant-safety/domain/records/record-types';
-import { getRecordPath, type RecordType } from '@plant-safety/domain/records/resource-paths';
+import { getRecordPath, RESOURCE_PATHS, type RecordType } from '@plant-safety/domain/records/resource-paths';
+import { compareNewestFirst, type Instant } from '@plant-safety/domain/time/instant';
 import { useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { QueryParameters } from '../api/api-client';
-import { useStoredRecord } from './use-records';
+import { useRecordTable, useStoredRecord } from './use-records';
 import { useSession } from './use-session';
 
 export interface OnlineList<Item> {
@@ -60,4 +61,23 @@ export function useRecord<Type extends RecordType>(
     recordId !== null && !storedRecord,
   );
   return { record: storedRecord ?? data, error, reload: () => void refetch() };
+}
+
+type DatedRecordType = {
+  [Type in RecordType]: RecordsByType[Type] extends { createdAt: Instant } ? Type : never;
+}[RecordType];
+
+/** The stored and the older records whose fields equal `link`, such as `{ equipmentId }`, newest first. */
+export function useLinkedRecords<Type extends DatedRecordType>(
+  recordType: Type,
+  link: Partial<Record<keyof RecordsByType[Type], string>> & QueryParameters,
+): OnlineList<RecordsByType[Type]> {
+  const table = useRecordTable(recordType);
+  const history = useOnlineList<RecordsByType[Type]>(RESOURCE_PATHS[recordType], link);
+  const linkEntries = Object.entries(link);
+  const storedRecords = [...table.values()].filter((record) =>
+    linkEntries.every(([field, id]) => Reflect.get(record, field) === id),
+  );
+  const olderRecords = history.items.filter((record) => !table.has(record.id));
+  return { ...history, items: [...storedRecords, ...olderRecords].sort(compareNewestFirst) };
 }

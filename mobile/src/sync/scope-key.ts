@@ -6,5 +6,9 @@ import { getTable, type RecordTables } from '../store/record-tables';
  */
 export function getScopeKey(records: RecordTables, userId: string): string {
   const user = getTable(records, 'user').get(userId);
-  return JSON.stringify([user?.roles, user?.areaIds]);
+  const routeIds = [...getTable(records, 'route').values()]
+    .filter(({ areaId, assigneeIds }) => assigneeIds.includes(userId) || user?.areaIds.includes(areaId))
+    .map(({ id }) => id);
+  // A user without areas has the rounds of all routes.
+  return JSON.stringify([user?.roles, user?.areaIds, user?.areaIds.length ? routeIds.sort() : []]);
 }

@@ -19,7 +19,9 @@ import { joinFacts } from '../../ui/text';
 import { openHazardForm } from '../hazards/hazard-navigation';
 import { HazardRow } from '../hazards/hazard-rows';
 import { useOpenHazards } from '../hazards/use-hazards';
+import { useMyDueRounds } from '../rounds/use-rounds';
 import { CountTile } from './count-tile';
+import { NextRound } from './next-task';
 import { SetupChecklist } from './setup-checklist';
 
 const MAX_SECTION_ROW_COUNT = 3;
@@ -55,6 +57,7 @@ export function HomeScreen(): ReactElement {
   const user = useCurrentUser();
   const plant = usePlant();
   const { now, formatTime } = useTimeFormatter();
+  const dueRounds = useMyDueRounds();
   const assignedHazards = useOpenHazards().filter((hazard) => canFixHazard(user, hazard));
   return (
     <Screen
@@ -62,6 +65,7 @@ export function HomeScreen(): ReactElement {
       title={t(`home.greetings.${getDayPeriod(formatTime(now))}`, { name: user.name })}
       overline={joinFacts(plant.name, t(`plants.shifts.${getShift(plant, now).kind}`))}
     >
+      {dueRounds[0] && <NextRound round={dueRounds[0]} />}
       <Row align="stretch">
         <CountTile
           label={t('home.counts.hazards')}

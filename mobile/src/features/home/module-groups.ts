@@ -15,7 +15,11 @@ interface Module {
 export const MODULE_GROUPS: { titleKey: MessageKey; modules: Module[] }[] = [
   {
     titleKey: 'home.modules.safety',
-    modules: [{ path: '/hazards', titleKey: 'hazards.title', icon: RECORD_ICONS.hazard }],
+    modules: [
+      { path: '/rounds', titleKey: 'rounds.title', icon: RECORD_ICONS.round },
+      { path: '/routes', titleKey: 'routes.title', icon: RECORD_ICONS.route },
+      { path: '/hazards', titleKey: 'hazards.title', icon: RECORD_ICONS.hazard },
+    ],
   },
   {
     titleKey: 'home.modules.equipment',

@@ -121,7 +121,7 @@ export function RecordListScreen<Type extends RecordType>(
         items={records}
         getKey={(record) => record.id}
         renderRow={props.renderRow}
-        getSectionTitle={props.getSectionTitle}
+        getSectionTitle={view?.getSectionTitle ?? props.getSectionTitle}
         emptyState={renderEmptyState()}
         footer={renderFooter()}
         onRefresh={refreshList}

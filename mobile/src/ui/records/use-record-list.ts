@@ -16,6 +16,9 @@ export interface ListView<Item> {
   matches(record: Item): boolean;
   /** The API filter of a view that reaches beyond the working set. Its chip has no count. */
   historyQuery?: QueryParameters;
+  /** These replace the list's own order and sections. */
+  compareRecords?(first: Item, second: Item): number;
+  getSectionTitle?(record: Item): string;
 }
 
 export interface RecordListOptions<Type extends RecordType> {
@@ -65,6 +68,8 @@ export function useRecordList<Type extends RecordType>(
 
   const storedMatches = [...table.values()].filter(matchesFilters);
   const olderRecords = history.items.filter((record) => !table.has(record.id));
-  const records = [...storedMatches.filter((record) => view?.matches(record)), ...olderRecords].sort(compareRecords);
+  const records = [...storedMatches.filter((record) => view?.matches(record)), ...olderRecords].sort(
+    view?.compareRecords ?? compareRecords,
+  );
   return { records, storedMatches, history };
 }

@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { EquipmentDetailScreen } from '../../../../features/equipment/equipment-detail-screen';
+
+export default function EquipmentDetailRoute(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <EquipmentDetailScreen equipmentId={id} />;
+}

@@ -1,0 +1,1 @@
+export { RoundListScreen as default } from '../../../features/rounds/round-list-screen';

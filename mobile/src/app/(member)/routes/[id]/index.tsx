@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { RouteDetailScreen } from '../../../../features/routes/route-detail-screen';
+
+export default function RouteDetailRoute(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <RouteDetailScreen routeId={id} />;
+}

@@ -1,0 +1,1 @@
+export { RouteListScreen as default } from '../../../features/routes/route-list-screen';

@@ -1,0 +1,1 @@
+export { RouteFormScreen as default } from '../../../features/routes/route-form-screen';

@@ -1,0 +1,107 @@
+import { canEditEquipment } from '@plant-safety/domain/equipment/equipment-permissions';
+import type { Equipment } from '@plant-safety/domain/equipment/equipment-schema';
+import type { MessageKey } from '@plant-safety/locales/translator';
+import { router } from 'expo-router';
+import Archive from 'lucide-react-native/icons/archive';
+import Pencil from 'lucide-react-native/icons/pencil';
+import QrCodeIcon from 'lucide-react-native/icons/qr-code';
+import { useState, type ComponentType, type ReactElement } from 'react';
+import { useTranslate } from '../../session/use-account';
+import { useCurrentUser, useStoredRecord } from '../../session/use-records';
+import { TagBadge } from '../../ui/badge';
+import { IconButton, type ButtonProps } from '../../ui/button';
+import { ChipBar } from '../../ui/chips';
+import { goBack } from '../../ui/navigation';
+import { QrCode } from '../../ui/qr-code';
+import { ArchiveSheet } from '../../ui/records/archive-sheet';
+import { RecordHeading } from '../../ui/records/record-heading';
+import { RecordLoader } from '../../ui/records/record-loader';
+import { ActionFooter } from '../../ui/screens/action-footer';
+import { Screen } from '../../ui/screens/screen';
+import { Sheet } from '../../ui/sheets/sheet';
+import { Text } from '../../ui/text';
+import { openHazardForm } from '../hazards/hazard-navigation';
+import { EquipmentHazards, EquipmentInspections } from './equipment-history';
+import { EquipmentOverview } from './equipment-overview';
+import { EquipmentStatusBadge } from './equipment-rows';
+
+const TABS: { labelKey: MessageKey; Content: ComponentType<{ equipment: Equipment }> }[] = [
+  { labelKey: 'equipment.overview', Content: EquipmentOverview },
+  { labelKey: 'equipment.inspections', Content: EquipmentInspections },
+  { labelKey: 'hazards.title', Content: EquipmentHazards },
+];
+
+function EquipmentDetail({ equipment }: { equipment: Equipment }): ReactElement {
+  const t = useTranslate();
+  const { id: equipmentId, areaId, tag, name, archivedAt } = equipment;
+  const area = useStoredRecord('area', areaId);
+  const canEdit = canEditEquipment(useCurrentUser()) && archivedAt === null;
+  const [tabIndex, setTabIndex] = useState(0);
+  const [sheetName, setSheetName] = useState<'code' | 'archive' | null>(null);
+  const closeSheet = (): void => setSheetName(null);
+  const Content = TABS[tabIndex]?.Content ?? EquipmentOverview;
+  const buttons: ButtonProps[] = [
+    { label: t('hazards.report'), variant: 'secondary', onPress: () => openHazardForm({ equipmentId, areaId }) },
+  ];
+
+  return (
+    <Screen
+      title={t('equipment.title')}
+      headerAction={
+        <IconButton icon={QrCodeIcon} label={t('equipment.showCode')} onPress={() => setSheetName('code')} />
+      }
+      menuItems={[
+        canEdit && {
+          label: t('equipment.edit'),
+          icon: Pencil,
+          onPress: () => router.push(`/equipment/${equipmentId}/edit`),
+        },
+        canEdit && {
+          label: t('equipment.archive'),
+          icon: Archive,
+          isDestructive: true,
+          onPress: () => setSheetName('archive'),
+        },
+      ]}
+      footer={archivedAt === null && <ActionFooter buttons={buttons} />}
+    >
+      <RecordHeading title={name} subtitle={area?.name}>
+        <TagBadge tag={tag} />
+        <EquipmentStatusBadge equipment={equipment} />
+      </RecordHeading>
+      <ChipBar
+        options={TABS.map(({ labelKey }, index) => ({ value: index, label: t(labelKey) }))}
+        value={tabIndex}
+        onChange={setTabIndex}
+      />
+      <Content equipment={equipment} />
+      {sheetName === 'code' && (
+        <Sheet title={tag} onClose={closeSheet}>
+          <QrCode text={tag} label={tag} />
+          <Text color="textSecondary" align="center">
+            {name}
+          </Text>
+        </Sheet>
+      )}
+      {sheetName === 'archive' && (
+        <ArchiveSheet
+          recordType="equipment"
+          recordId={equipmentId}
+          title={t('equipment.archive')}
+          text={t('equipment.archiveText')}
+          onArchived={goBack}
+          onClose={closeSheet}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function EquipmentDetailScreen({ equipmentId }: { equipmentId: string }): ReactElement {
+  const t = useTranslate();
+  return (
+    <RecordLoader recordType="equipment" recordId={equipmentId} title={t('equipment.title')}>
+      {(equipment) => <EquipmentDetail equipment={equipment} />}
+    </RecordLoader>
+  );
+}

@@ -1,0 +1,166 @@
+import { parseDecimal } from '@plant-safety/domain/numbers/decimal-text';
+import Camera from 'lucide-react-native/icons/camera';
+import Check from 'lucide-react-native/icons/check';
+import CircleSlash from 'lucide-react-native/icons/circle-slash';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { useTranslate } from '../../../session/use-account';
+import { useSession } from '../../../session/use-session';
+import { useTimeFormatter } from '../../../session/use-time-formatter';
+import { Button } from '../../../ui/button';
+import { PhotoCaptureSheet } from '../../../ui/camera/photo-capture-sheet';
+import { ListCard } from '../../../ui/card';
+import { ReasonSheet } from '../../../ui/forms/reason-sheet';
+import { Column, Row } from '../../../ui/layout';
+import { openRecord } from '../../../ui/navigation';
+import { Notice } from '../../../ui/notice';
+import { PhotoField } from '../../../ui/photos/photo-field';
+import { Screen, ScreenFooter } from '../../../ui/screens/screen';
+import { joinFacts } from '../../../ui/text';
+import { openHazardForm } from '../../hazards/hazard-navigation';
+import { useOpenHazards } from '../../hazards/use-hazards';
+import { ResultRow } from '../result-rows';
+import { listStoredReadings } from '../round-commands';
+import { CheckpointHeading, OverviewButton, type StepProps } from './checkpoint-heading';
+import { createHazardPrefill } from './hazard-prefill';
+import { Keypad } from './keypad';
+import { ReadingCard } from './reading-card';
+import { useCheckpointEntry } from './use-checkpoint-entry';
+
+const SKIP_REASONS = ['stopped', 'noAccess', 'unreadable'] as const;
+
+function BooleanButtons({ onChoose, onNext }: { onChoose(isOk: boolean): unknown; onNext(): unknown }): ReactElement {
+  const t = useTranslate();
+  return (
+    <ScreenFooter>
+      <Column fill gap="sm">
+        <Row>
+          <Button
+            variant="dangerTinted"
+            icon={TriangleAlert}
+            label={t('rounds.result.abnormal')}
+            style={styles.choice}
+            onPress={() => onChoose(false)}
+          />
+          <Button icon={Check} label={t('rounds.result.ok')} style={styles.choice} onPress={() => onChoose(true)} />
+        </Row>
+        <Button compact variant="secondary" label={t('rounds.run.next')} onPress={onNext} />
+      </Column>
+    </ScreenFooter>
+  );
+}
+
+/** Prevents a duplicate report. */
+function OpenHazardNotice({ checkpointId }: { checkpointId: string }): ReactElement | null {
+  const t = useTranslate();
+  const hazard = useOpenHazards().find((candidate) => candidate.checkpointId === checkpointId);
+  if (!hazard) return null;
+  return (
+    <Notice
+      tone="warning"
+      icon={TriangleAlert}
+      title={joinFacts(t('rounds.run.alreadyReported'), hazard.number)}
+      text={hazard.title}
+      onPress={() => openRecord('hazard', hazard.id)}
+    />
+  );
+}
+
+export function EntryStep({ run, checkpoint }: StepProps): ReactElement {
+  const t = useTranslate();
+  const { store, clock } = useSession();
+  const { formatTime } = useTimeFormatter();
+  const { entryStore, savedResult, showsAbnormal, saveEntry, saveChanges, saveAndContinue } = useCheckpointEntry(
+    run,
+    checkpoint,
+  );
+  const photoUrls = useStore(entryStore, (entry) => entry.photoUrls);
+  const [previousReadings] = useState(() => listStoredReadings(store.getState().records, run.round, checkpoint));
+  const [sheetName, setSheetName] = useState<'camera' | 'skip' | null>(null);
+  const isNumeric = checkpoint.kind === 'numeric';
+  const closeSheet = (): void => setSheetName(null);
+
+  async function chooseBoolean(isOk: boolean): Promise<void> {
+    await saveEntry({ value: isOk });
+    if (isOk) run.showNext();
+  }
+
+  async function reportHazard(): Promise<void> {
+    await saveChanges();
+    const reading = parseDecimal(entryStore.getState().text);
+    openHazardForm(
+      createHazardPrefill({ round: run.round, checkpoint, reading, photoUrls, time: formatTime(clock.getTime()) }, t),
+    );
+  }
+
+  return (
+    <Screen
+      title={run.round.routeName}
+      headerAction={<OverviewButton onPress={() => saveChanges().then(run.showOverview)} />}
+      footer={
+        isNumeric ? (
+          <Keypad entryStore={entryStore} onNext={saveAndContinue} />
+        ) : (
+          <BooleanButtons onChoose={chooseBoolean} onNext={saveAndContinue} />
+        )
+      }
+    >
+      <CheckpointHeading run={run} checkpoint={checkpoint} />
+      {isNumeric && (
+        <ReadingCard
+          checkpoint={checkpoint}
+          entryStore={entryStore}
+          previousReadings={previousReadings}
+          isAbnormal={showsAbnormal}
+        />
+      )}
+      {savedResult && typeof savedResult.value !== 'number' && (
+        <ListCard>
+          <ResultRow result={savedResult} />
+        </ListCard>
+      )}
+      {showsAbnormal && <OpenHazardNotice checkpointId={checkpoint.id} />}
+      <Row wrap>
+        {photoUrls.length === 0 && (
+          <Button
+            fill
+            variant="secondary"
+            icon={Camera}
+            label={t('camera.addPhoto')}
+            onPress={() => setSheetName('camera')}
+          />
+        )}
+        {showsAbnormal ? (
+          <Button fill variant="dangerTinted" icon={TriangleAlert} label={t('hazards.report')} onPress={reportHazard} />
+        ) : (
+          <Button
+            fill
+            variant="secondary"
+            icon={CircleSlash}
+            label={t('rounds.run.cannotCheck')}
+            onPress={() => setSheetName('skip')}
+          />
+        )}
+      </Row>
+      {photoUrls.length > 0 && (
+        <PhotoField value={photoUrls} onChange={(urls) => entryStore.setState({ photoUrls: urls })} />
+      )}
+      {sheetName === 'camera' && (
+        <PhotoCaptureSheet onCapture={(url) => entryStore.setState({ photoUrls: [url] })} onClose={closeSheet} />
+      )}
+      {sheetName === 'skip' && (
+        <ReasonSheet
+          title={t('rounds.run.cannotCheck')}
+          submitLabel={t('common.save')}
+          suggestions={SKIP_REASONS.map((reason) => t(`rounds.run.skipReasons.${reason}`))}
+          onSubmit={({ note }) => saveEntry({ skipReason: note }).then(run.showNext)}
+          onClose={closeSheet}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ choice: { flex: 1, minHeight: 104, flexDirection: 'column' } });

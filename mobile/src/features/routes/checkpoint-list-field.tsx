@@ -1,0 +1,86 @@
+import type { Checkpoint } from '@plant-safety/domain/routes/route-schema';
+import { createCheckpoint } from '@plant-safety/domain/routes/route-transitions';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
+import { useServices } from '../../services/services-context';
+import { useTranslate } from '../../session/use-account';
+import { Button, IconButton } from '../../ui/button';
+import { ListCard, RowDivider } from '../../ui/card';
+import { FieldError, type FieldBinding } from '../../ui/forms/field-frame';
+import { Column, Row } from '../../ui/layout';
+import { Section } from '../../ui/section';
+import { CheckpointSheet } from './checkpoint-sheet';
+import { CheckpointRow } from './route-rows';
+
+export function CheckpointListField({
+  value: checkpoints,
+  onChange,
+  error,
+  areaId,
+}: FieldBinding<Checkpoint[]> & { areaId: string | null }): ReactElement {
+  const t = useTranslate();
+  const { generateId } = useServices();
+  const [editedCheckpoint, setEditedCheckpoint] = useState<Checkpoint | null>(null);
+  const editedIndex = checkpoints.findIndex(({ id }) => id === editedCheckpoint?.id);
+  const isAdding = editedIndex === -1;
+
+  function moveCheckpoint(checkpoint: Checkpoint, targetIndex: number): void {
+    onChange(checkpoints.filter(({ id }) => id !== checkpoint.id).toSpliced(targetIndex, 0, checkpoint));
+  }
+
+  function finishEditing(updatedCheckpoints: Checkpoint[]): void {
+    onChange(updatedCheckpoints);
+    setEditedCheckpoint(null);
+  }
+
+  return (
+    <Section title={t('routes.checkpoints')}>
+      <ListCard>
+        {checkpoints.map((checkpoint, index) => (
+          <Row key={checkpoint.id} gap="none">
+            <RowDivider />
+            <Column fill>
+              <CheckpointRow checkpoint={checkpoint} index={index} onPress={() => setEditedCheckpoint(checkpoint)} />
+            </Column>
+            <IconButton
+              icon={ArrowUp}
+              color="textSecondary"
+              label={t('routes.checkpoint.moveUp', { name: checkpoint.name })}
+              disabled={index === 0}
+              onPress={() => moveCheckpoint(checkpoint, index - 1)}
+            />
+            <IconButton
+              icon={ArrowDown}
+              color="textSecondary"
+              label={t('routes.checkpoint.moveDown', { name: checkpoint.name })}
+              disabled={index === checkpoints.length - 1}
+              onPress={() => moveCheckpoint(checkpoint, index + 1)}
+            />
+          </Row>
+        ))}
+      </ListCard>
+      <Button
+        variant="tinted"
+        icon={Plus}
+        label={t('routes.checkpoint.add')}
+        onPress={() =>
+          setEditedCheckpoint(createCheckpoint({ id: generateId(), name: '', kind: 'numeric' }, undefined))
+        }
+      />
+      <FieldError error={error} />
+      {editedCheckpoint && (
+        <CheckpointSheet
+          checkpoint={editedCheckpoint}
+          areaId={areaId}
+          onSave={(checkpoint) =>
+            finishEditing(isAdding ? [...checkpoints, checkpoint] : checkpoints.with(editedIndex, checkpoint))
+          }
+          onRemove={isAdding ? undefined : () => finishEditing(checkpoints.toSpliced(editedIndex, 1))}
+          onClose={() => setEditedCheckpoint(null)}
+        />
+      )}
+    </Section>
+  );
+}

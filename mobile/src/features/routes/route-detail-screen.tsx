@@ -1,0 +1,87 @@
+import { canEditRoutes } from '@plant-safety/domain/routes/route-permissions';
+import { isRouteActive } from '@plant-safety/domain/routes/route-schedule';
+import type { Route } from '@plant-safety/domain/routes/route-schema';
+import { router } from 'expo-router';
+import Archive from 'lucide-react-native/icons/archive';
+import Pause from 'lucide-react-native/icons/pause';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Play from 'lucide-react-native/icons/play';
+import { useState, type ReactElement } from 'react';
+import { useTranslate } from '../../session/use-account';
+import { useCurrentUser, useRecordTable, useStoredRecord } from '../../session/use-records';
+import { useSaveRecord } from '../../session/use-save-record';
+import { ListCard } from '../../ui/card';
+import { FactList } from '../../ui/fact-list';
+import { goBack } from '../../ui/navigation';
+import { ArchiveSheet } from '../../ui/records/archive-sheet';
+import { RecordHeading } from '../../ui/records/record-heading';
+import { RecordLoader } from '../../ui/records/record-loader';
+import { ActionFooter } from '../../ui/screens/action-footer';
+import { Screen } from '../../ui/screens/screen';
+import { Section } from '../../ui/section';
+import { joinFacts } from '../../ui/text';
+import { CheckpointRow, RouteStateBadge } from './route-rows';
+import { formatSchedule } from './route-text';
+import { NextRoundNotice } from './schedule-fields';
+
+function RouteDetail({ route }: { route: Route }): ReactElement {
+  const t = useTranslate();
+  const users = useRecordTable('user');
+  const area = useStoredRecord('area', route.areaId);
+  const saveRoute = useSaveRecord('route', route);
+  const [isArchiving, setIsArchiving] = useState(false);
+  const canEdit = canEditRoutes(useCurrentUser()) && route.archivedAt === null;
+  const assigneeNames = route.assigneeIds.map((userId) => users.get(userId)?.name).join(t('common.listSeparator'));
+  const editButton = { label: t('routes.edit'), icon: Pencil, onPress: () => router.push(`/routes/${route.id}/edit`) };
+  return (
+    <Screen
+      title={t('routes.route')}
+      menuItems={[
+        canEdit && {
+          label: t(route.paused ? 'routes.resume' : 'routes.pause'),
+          icon: route.paused ? Play : Pause,
+          onPress: () => saveRoute({ paused: !route.paused }),
+        },
+        canEdit && {
+          label: t('routes.archive'),
+          icon: Archive,
+          isDestructive: true,
+          onPress: () => setIsArchiving(true),
+        },
+      ]}
+      footer={canEdit && <ActionFooter buttons={[editButton]} />}
+    >
+      <RecordHeading title={route.name} subtitle={joinFacts(area?.name, formatSchedule(route, t))}>
+        <RouteStateBadge route={route} />
+      </RecordHeading>
+      {isRouteActive(route) && <NextRoundNotice schedule={route} />}
+      <FactList facts={[{ label: t('routes.assignees'), value: assigneeNames || t('routes.supervisorsOnly') }]} />
+      <Section title={t('routes.checkpoints')}>
+        <ListCard>
+          {route.checkpoints.map((checkpoint, index) => (
+            <CheckpointRow key={checkpoint.id} checkpoint={checkpoint} index={index} />
+          ))}
+        </ListCard>
+      </Section>
+      {isArchiving && (
+        <ArchiveSheet
+          recordType="route"
+          recordId={route.id}
+          title={t('routes.archive')}
+          text={t('routes.archiveText')}
+          onArchived={goBack}
+          onClose={() => setIsArchiving(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function RouteDetailScreen({ routeId }: { routeId: string }): ReactElement {
+  const t = useTranslate();
+  return (
+    <RecordLoader recordType="route" recordId={routeId} title={t('routes.route')}>
+      {(route) => <RouteDetail route={route} />}
+    </RecordLoader>
+  );
+}

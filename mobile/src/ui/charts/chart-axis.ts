@@ -1,0 +1,17 @@
+export interface ValueRange {
+  min: number;
+  max: number;
+}
+
+const STEP_MULTIPLES = [1, 2, 2.5, 4, 5, 10, 20];
+
+/** The smallest range of two round steps that contains `values`. */
+export function getAxisRange(values: number[]): ValueRange {
+  const minValue = Math.min(...values);
+  const maxValue = Math.max(...values);
+  const span = maxValue - minValue || Math.abs(maxValue) / 10 || 2;
+  const magnitude = 10 ** Math.floor(Math.log10(span / 2));
+  const min = Math.floor(minValue / magnitude) * magnitude;
+  const multiple = STEP_MULTIPLES.find((candidate) => min + 2 * candidate * magnitude >= maxValue) ?? 1;
+  return { min, max: min + 2 * multiple * magnitude };
+}

@@ -1,0 +1,138 @@
+import { formatDecimal } from '@plant-safety/domain/numbers/decimal-text';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { LineChart } from 'react-native-wagmi-charts';
+import { Column, Row } from '../layout';
+import { Text } from '../text';
+import { createThemedStyles, spacing, typography, useTheme, type ColorName } from '../theme';
+import type { ValueRange } from './chart-axis';
+
+export interface LinePlotProps {
+  /** At least two, evenly spaced. */
+  values: number[];
+  range: ValueRange;
+  /** Follows each label of the value axis, such as "%". */
+  axisSuffix?: string;
+  limits?: { value: number; label: string }[];
+  lastPointColor?: ColorName;
+  getAxisLabel(index: number): string;
+  /** The index under the finger, or -1. */
+  onTouchIndexChange(index: number): void;
+}
+
+const PLOT_HEIGHT = 124;
+const GUTTER = typography.caption.lineHeight / 2;
+/** react-native-wagmi-charts subtracts this from its height for its own axis, which is unused here. */
+const LIBRARY_AXIS_HEIGHT = 40;
+const POINT_SIZE = 10;
+/** A shorter touch scrolls the screen. */
+const TOUCH_DELAY_MS = 150;
+
+export function LinePlot({
+  values,
+  range,
+  axisSuffix = '',
+  limits = [],
+  lastPointColor = 'brand',
+  getAxisLabel,
+  onTouchIndexChange,
+}: LinePlotProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const [width, setWidth] = useState(0);
+  const points = useMemo(() => values.map((value, timestamp) => ({ timestamp, value })), [values]);
+  const ticks = [range.max, (range.min + range.max) / 2, range.min];
+  const lastIndex = values.length - 1;
+  const labelIndexes = lastIndex < 2 ? [0, lastIndex] : [0, Math.round(lastIndex / 2), lastIndex];
+
+  function getTop(value: number): number {
+    return GUTTER + ((range.max - value) / (range.max - range.min)) * (PLOT_HEIGHT - 2 * GUTTER);
+  }
+
+  return (
+    <Row align="flex-start">
+      <Column gap="none" align="flex-end" justify="space-between" style={styles.plot}>
+        {ticks.map((tick) => (
+          <Text key={tick} variant="caption" allowFontScaling={false}>
+            {formatDecimal(tick) + axisSuffix}
+          </Text>
+        ))}
+      </Column>
+      <Column fill gap="none">
+        <View style={styles.plot} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+          {ticks.map((tick) => (
+            <View key={tick} style={[styles.gridLine, { top: getTop(tick) }]} />
+          ))}
+          {width > 0 && (
+            <LineChart.Provider data={points} yRange={range} onCurrentIndexChange={onTouchIndexChange}>
+              <LineChart
+                style={StyleSheet.absoluteFill}
+                width={width}
+                height={PLOT_HEIGHT + LIBRARY_AXIS_HEIGHT}
+                yGutter={GUTTER}
+              >
+                <LineChart.Path
+                  color={colors.brand}
+                  width={2}
+                  showInactivePath={false}
+                  pathProps={{ isTransitionEnabled: false }}
+                >
+                  <LineChart.Gradient color={colors.brand} />
+                  {limits.map(({ value }) => (
+                    <LineChart.HorizontalLine
+                      key={value}
+                      at={{ value }}
+                      color={colors.danger}
+                      lineProps={{ strokeWidth: 1 }}
+                    />
+                  ))}
+                </LineChart.Path>
+                <LineChart.CursorCrosshair color={colors.brand} minDurationMs={TOUCH_DELAY_MS} />
+              </LineChart>
+            </LineChart.Provider>
+          )}
+          {limits.map(({ value, label }) => (
+            <Text
+              key={value}
+              variant="caption"
+              color="danger"
+              allowFontScaling={false}
+              style={[styles.limitLabel, { top: getTop(value) - 2 * GUTTER - 1 }]}
+            >
+              {label}
+            </Text>
+          ))}
+          <View
+            style={[
+              styles.lastPoint,
+              { top: getTop(values[lastIndex] ?? range.min) - POINT_SIZE / 2, backgroundColor: colors[lastPointColor] },
+            ]}
+          />
+        </View>
+        <Row justify="space-between">
+          {labelIndexes.map((index) => (
+            <Text key={index} variant="caption" allowFontScaling={false}>
+              {getAxisLabel(index)}
+            </Text>
+          ))}
+        </Row>
+      </Column>
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  plot: { height: PLOT_HEIGHT },
+  gridLine: { position: 'absolute', left: 0, right: 0, height: 1, backgroundColor: colors.border },
+  limitLabel: { position: 'absolute', left: spacing.xs, pointerEvents: 'none' },
+  lastPoint: {
+    position: 'absolute',
+    right: -POINT_SIZE / 2,
+    width: POINT_SIZE,
+    height: POINT_SIZE,
+    borderRadius: POINT_SIZE / 2,
+    borderWidth: 1,
+    borderColor: colors.surface,
+    pointerEvents: 'none',
+  },
+}));
