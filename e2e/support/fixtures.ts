@@ -28,7 +28,7 @@ export const test = baseTest.extend({
   async server({}, provide) {
     const server = new TestServer();
     server.clock.setTime(DEMO_TIME);
-    await server.start({ registerPlugins: registerPreviewPlugins });
+    await server.start({ registerPlugins: (app) => registerPreviewPlugins(app, server.pushSender) });
     await provide(server);
     await server.stop();
   },

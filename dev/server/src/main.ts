@@ -33,7 +33,7 @@ async function main(): Promise<void> {
     fileStore: createDiskFileStore(FILE_DIRECTORY),
     mailSender: new FakeMailSender(({ to, subject, text }) => console.log(`Mail to ${to}: ${subject}\n${text}`)),
     pushSenders: { apns: pushSender, fcm: pushSender },
-    registerPlugins: registerPreviewPlugins,
+    registerPlugins: (app) => registerPreviewPlugins(app, pushSender),
   });
   stopOnSignals(server);
   printInstructions();

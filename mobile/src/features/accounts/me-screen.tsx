@@ -9,6 +9,7 @@ import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/screens/screen';
 import { spacing } from '../../ui/theme';
 import { OutboxRow } from '../outbox/outbox-row';
+import { PushStatusRow } from '../push/push-status-row';
 import { ProfileRow } from './profile-row';
 import { SignOutButton } from './sign-out-button';
 
@@ -30,6 +31,9 @@ export function MeScreen(): ReactElement {
       </ListCard>
       <ListCard>
         <OutboxRow />
+      </ListCard>
+      <ListCard>
+        <PushStatusRow />
       </ListCard>
       <ChoiceField
         label={t('accounts.me.language')}

@@ -32,7 +32,13 @@ export const EquipmentRow = memo(function EquipmentRow({ equipment }: { equipmen
 });
 
 /** Links to the equipment from another record's detail screen. */
-export function EquipmentLinkRow({ equipmentId }: { equipmentId: string }): ReactElement | null {
+export function EquipmentLinkRow({
+  equipmentId,
+  hasStatus,
+}: {
+  equipmentId: string;
+  hasStatus?: boolean;
+}): ReactElement | null {
   const equipment = useStoredRecord('equipment', equipmentId);
   if (!equipment) return null;
   return (
@@ -40,6 +46,7 @@ export function EquipmentLinkRow({ equipmentId }: { equipmentId: string }): Reac
       title={equipment.name}
       subtitle={equipment.tag}
       leading={<IconTile icon={Cog} />}
+      trailing={hasStatus && <EquipmentStatusBadge equipment={equipment} />}
       onPress={() => openRecord('equipment', equipmentId)}
     />
   );

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Trash from 'lucide-react-native/icons/trash';
@@ -27,6 +28,8 @@ const BUTTON_COLORS = { color: 'onCamera', background: 'cameraControl' } as cons
 export function PhotoViewer({ urls, initialIndex = 0, onRemove, onClose }: PhotoViewerProps): ReactElement | null {
   const t = useTranslate();
   const styles = useStyles();
+  // A push can open another screen, which the modal must not cover.
+  const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const [index, setIndex] = useState(initialIndex);
@@ -35,6 +38,7 @@ export function PhotoViewer({ urls, initialIndex = 0, onRemove, onClose }: Photo
   const title = t('camera.photoIndex', { index: index + 1, total: urls.length });
   return (
     <Modal
+      visible={isFocused}
       animationType="fade"
       statusBarTranslucent
       navigationBarTranslucent

@@ -31,6 +31,7 @@ interface RecordListScreenProps<Type extends RecordType>
   searchPlaceholder: string;
   renderRow(record: RecordsByType[Type]): ReactElement;
   getSectionTitle?(record: RecordsByType[Type]): string;
+  listHeader?: ReactElement;
   emptyIcon: IconComponent;
   emptyText: string;
   /** False when the user's role cannot create a record. */
@@ -122,6 +123,7 @@ export function RecordListScreen<Type extends RecordType>(
         getKey={(record) => record.id}
         renderRow={props.renderRow}
         getSectionTitle={view?.getSectionTitle ?? props.getSectionTitle}
+        header={props.listHeader}
         emptyState={renderEmptyState()}
         footer={renderFooter()}
         onRefresh={refreshList}

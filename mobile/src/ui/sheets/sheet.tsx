@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, View } from 'react-native';
@@ -29,10 +30,13 @@ export function Sheet({
 }: PropsWithChildren<SheetProps>): ReactElement {
   const t = useTranslate();
   const styles = useStyles();
+  // A push can open another screen, which the modal must not cover.
+  const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const { keyboard } = useServices();
   return (
     <Modal
+      visible={isFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -4,6 +4,7 @@ import { assertCurrentVersion } from '@plant-safety/domain/records/record-assert
 import type { DeactivationInput, User } from '@plant-safety/domain/users/user-schema';
 import type { RequestContext } from '../../database/transaction-context';
 import { transferHazards } from '../hazards/hazard-service';
+import { transferPermits } from '../permits/permit-transfer-service';
 import { replaceInvite } from '../plants/invite-service';
 import { lockPlantAsAdmin } from '../plants/plant-lock';
 import { updatePlantRow } from '../plants/plant-repository';
@@ -12,6 +13,7 @@ import { transferRoutes } from '../routes/route-service';
 import { getUser, listActiveUsers, updateUserRow } from '../users/user-repository';
 import { assertActiveUsers, assertOtherAdminExists } from '../users/user-service';
 import type { WorkTransfer } from '../users/work-transfer';
+import { transferWorkOrders } from '../work-orders/work-order-service';
 
 export async function updatePlantSettings(
   context: RequestContext,
@@ -60,6 +62,8 @@ export async function deactivateUser(
   const transfer = { userId, successor: successorId ? await getUser(transaction, successorId) : null };
   await transferPlantManagement(context, plant, transfer);
   await transferRoutes(context, transfer);
+  await transferPermits(context, transfer);
+  await transferWorkOrders(context, transfer);
   await transferHazards(context, transfer);
   return { ...user, active: false };
 }
