@@ -62,6 +62,8 @@ export const certificateInputSchema = editableFieldsSchema
   .partial({ kindName: true, photoUrl: true })
   .extend(createFields)
   .refine(hasRequiredKindName, createIssueOptions('kind_name_required', 'kind other requires kindName', ['kindName']));
+/** Every editable field, as the editor sends them for both a create and an update. */
+export const certificateFormSchema = certificateInputSchema.safeExtend(versionFields);
 export const certificateUpdateSchema = editableFieldsSchema.partial().extend(versionFields);
 
 export const certificateFilterSchema = listFilterSchema.extend({

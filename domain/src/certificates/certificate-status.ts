@@ -30,6 +30,13 @@ export function listCurrentCertificates(certificates: readonly Certificate[]): C
   return [...latestByKey.values()].sort(compareExpiryDates);
 }
 
+/** The current certificate that supersedes `certificate`. */
+export function findRenewal(certificates: readonly Certificate[], certificate: Certificate): Certificate | undefined {
+  const renewalKey = getRenewalKey(certificate);
+  const [current] = listCurrentCertificates(certificates.filter((item) => getRenewalKey(item) === renewalKey));
+  return current && current.id !== certificate.id && current.expiresOn >= certificate.expiresOn ? current : undefined;
+}
+
 /** The status of `holderId` on the plant date `date`. `certificates` may include those of other holders. */
 export function getCertificateStatus(
   certificates: readonly Certificate[],

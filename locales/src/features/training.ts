@@ -84,6 +84,7 @@ export const trainingMessages = {
   record: {
     title: ['My training record', '我的培训档案'],
     hoursThisYear: ['Class hours this year', '本年度学时'],
+    coursesPassed: ['Courses passed', '已通过课程'],
     hoursSummary: ['Class hours this year: {{hours}}', '本年度 {{hours}} 学时'],
     attempts: ['Attempts', '考试记录'],
     emptyText: ['Every quiz you take is kept here.', '您参加的每次测验都会记录在这里。'],
@@ -91,9 +92,8 @@ export const trainingMessages = {
   },
   progress: {
     title: ['Training progress', '培训进度'],
-    completion: ['Complete', '完成率'],
-    byCourse: ['By course', '按课程'],
-    byLearner: ['By person', '按人员'],
+    completion: ['Completion', '完成率'],
+    groupings: { courses: ['By course', '按课程'], users: ['By person', '按人员'] },
     passCount: ['{{passCount}} of {{assignmentCount}} passed', '已通过 {{passCount}} / {{assignmentCount}}'],
     overdueCount: ['{{overdueCount}} overdue', '{{overdueCount}} 项逾期'],
     notStarted: ['No attempt yet', '尚未参加测验'],
@@ -115,12 +115,13 @@ export const trainingMessages = {
     ],
     attachPdf: ['Attach a PDF', '上传 PDF'],
     removePdf: ['Remove PDF', '移除 PDF'],
+    quiz: ['Quiz', '测验'],
     addQuestion: ['Add question', '添加题目'],
     removeQuestion: ['Remove question', '删除题目'],
     questionTitle: ['Question {{index}}', '第 {{index}} 题'],
     questionText: ['Question', '题干'],
     options: ['Options', '选项'],
-    optionsHint: ['Tick the right one', '勾选正确答案'],
+    optionsHint: ['Tap the letter of the right one', '点击字母标记正确答案'],
     option: ['Option {{letter}}', '选项 {{letter}}'],
     markCorrect: ['{{letter}} is right', '{{letter}} 为正确答案'],
     addOption: ['Add option', '添加选项'],
@@ -141,7 +142,7 @@ export const trainingMessages = {
 } satisfies MessageTree;
 
 export const trainingErrors: ErrorMessages = {
-  answer_required: ['Tick the right option.', '请勾选正确答案。'],
+  answer_required: ['Tap the letter of the right option.', '请点击字母标记正确答案。'],
   course_archived: ['This course was archived.', '该课程已归档。'],
   duplicate_option: ['Two options are the same.', '存在相同的选项。'],
   material_not_pdf: ["This file isn't a PDF.", '该文件不是 PDF。'],

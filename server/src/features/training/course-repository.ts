@@ -24,7 +24,8 @@ function selectCourses(
   questions: RawBuilder<Question[]>,
 ): SelectQueryBuilder<Tables, 'courses', Course> {
   const assigneeIds = sql<string[]>`array(
-    select user_id from course_assignees where course_id = courses.id order by user_id)`;
+    select user_id from course_assignees join users on users.id = user_id
+    where course_id = courses.id and active order by user_id)`;
   return transaction
     .selectFrom('courses')
     .selectAll()

@@ -1,0 +1,1 @@
+export { CertificateFormScreen as default } from '../../../features/certificates/certificate-form-screen';

@@ -1,0 +1,1 @@
+export { CourseFormScreen as default } from '../../../features/training/course-form-screen';

@@ -1,0 +1,1 @@
+export { TrainingProgressScreen as default } from '../../../features/training/training-progress-screen';

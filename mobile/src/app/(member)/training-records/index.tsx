@@ -1,0 +1,1 @@
+export { TrainingRecordScreen as default } from '../../../features/training/training-record-screen';

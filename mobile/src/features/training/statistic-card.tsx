@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { Card } from '../../ui/card';
+import { Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+
+/** A few labelled numbers side by side. */
+export function StatisticCard({
+  statistics,
+}: {
+  statistics: { label: string; value: string | number }[];
+}): ReactElement {
+  return (
+    <Card>
+      <Row gap="md" align="flex-start">
+        {statistics.map(({ label, value }) => (
+          <Column key={label} accessible fill gap="none">
+            <Text variant="largeTitle">{value}</Text>
+            <Text variant="secondary">{label}</Text>
+          </Column>
+        ))}
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,91 @@
+import { normalizeSearchText } from '@plant-safety/domain/search/search-text';
+import { canReadTrainingProgress } from '@plant-safety/domain/training/training-permissions';
+import type { TrainingCompletion, TrainingCounts } from '@plant-safety/domain/training/training-progress';
+import { useState, type ReactElement } from 'react';
+import { useTranslate } from '../../session/use-account';
+import { useOnlineQuery } from '../../session/use-online-query';
+import { useRecordTable } from '../../session/use-records';
+import { Avatar } from '../../ui/avatar';
+import { CardList } from '../../ui/card-list';
+import { ChipBar } from '../../ui/chips';
+import { compareNames } from '../../ui/compare-text';
+import { Column } from '../../ui/layout';
+import { RoleGuard } from '../../ui/screens/role-guard';
+import { Screen } from '../../ui/screens/screen';
+import { SearchField } from '../../ui/search-field';
+import { NoMatchState } from '../../ui/states/error-state';
+import { spacing } from '../../ui/theme';
+import { CompletionCard, CompletionRow, ProgressPlaceholder } from './completion-views';
+import { openCourseProgress, openLearnerProgress } from './training-navigation';
+
+const GROUPINGS = ['courses', 'users'] as const;
+
+type Grouping = (typeof GROUPINGS)[number];
+type CompletionGroup = TrainingCounts & { id: string; name: string };
+
+/** Most overdue assignments first, then lowest completion. */
+function compareGroups(first: CompletionGroup, second: CompletionGroup): number {
+  return (
+    second.overdueCount - first.overdueCount ||
+    first.passCount / first.assignmentCount - second.passCount / second.assignmentCount ||
+    compareNames(first, second)
+  );
+}
+
+function TrainingProgress(): ReactElement {
+  const t = useTranslate();
+  const courseTable = useRecordTable('course');
+  const userTable = useRecordTable('user');
+  const query = useOnlineQuery<TrainingCompletion>('/training-progress');
+  const [grouping, setGrouping] = useState<Grouping>('courses');
+  const [search, setSearch] = useState('');
+  const isByCourse = grouping === 'courses';
+  const getName = (id: string): string => (isByCourse ? courseTable.get(id)?.title : userTable.get(id)?.name) ?? '';
+  const openGroup = isByCourse ? openCourseProgress : openLearnerProgress;
+  const groups = (query.data?.[grouping] ?? [])
+    .map((group) => ({ ...group, name: getName(group.id) }))
+    .filter(({ name }) => normalizeSearchText(name).includes(normalizeSearchText(search)))
+    .sort(compareGroups);
+
+  const summary = (
+    <Column style={{ paddingBottom: spacing.md }}>
+      {query.data && <CompletionCard label={t('training.progress.completion')} counts={query.data} />}
+    </Column>
+  );
+  return (
+    <Screen title={t('training.progress.title')} isScrollable={false}>
+      <Column style={{ paddingHorizontal: spacing.lg, paddingBottom: spacing.md }}>
+        <SearchField placeholder={t('common.search')} value={search} onChange={setSearch} />
+        <ChipBar
+          options={GROUPINGS.map((value) => ({ value, label: t(`training.progress.groupings.${value}`) }))}
+          value={grouping}
+          onChange={setGrouping}
+        />
+      </Column>
+      <CardList
+        key={grouping}
+        items={groups}
+        getKey={(group) => group.id}
+        renderRow={(group) => (
+          <CompletionRow
+            title={group.name}
+            leading={!isByCourse && <Avatar name={group.name} size={40} />}
+            counts={group}
+            onPress={() => openGroup(group.id)}
+          />
+        )}
+        header={search === '' ? summary : undefined}
+        emptyState={query.data && search !== '' ? <NoMatchState /> : <ProgressPlaceholder query={query} />}
+        onRefresh={() => query.refetch({ throwOnError: true })}
+      />
+    </Screen>
+  );
+}
+
+export function TrainingProgressScreen(): ReactElement {
+  return (
+    <RoleGuard title={useTranslate()('training.progress.title')} isAllowed={canReadTrainingProgress}>
+      <TrainingProgress />
+    </RoleGuard>
+  );
+}

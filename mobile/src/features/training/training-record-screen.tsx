@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslate } from '../../session/use-account';
+import { useSession } from '../../session/use-session';
+import { Button } from '../../ui/button';
+import { CardList } from '../../ui/card-list';
+import { Column } from '../../ui/layout';
+import { RECORD_ICONS } from '../../ui/records/record-icons';
+import { Screen } from '../../ui/screens/screen';
+import { EmptyState } from '../../ui/states/empty-state';
+import { spacing } from '../../ui/theme';
+import { LearnerSummary } from './learner-summary';
+import { TrainingRecordRow } from './training-rows';
+import { useMyClassHours, useMyCourses, useMyTrainingRecords } from './use-training';
+
+export function TrainingRecordScreen(): ReactElement {
+  const t = useTranslate();
+  const { engine } = useSession();
+  const header = (
+    <Column style={{ paddingBottom: spacing.md }}>
+      <LearnerSummary classHours={useMyClassHours()} statuses={useMyCourses()} />
+    </Column>
+  );
+  const emptyState = (
+    <EmptyState
+      icon={RECORD_ICONS.training_record}
+      title={t('common.nothingYet')}
+      text={t('training.record.emptyText')}
+    >
+      <Button label={t('training.record.openCourses')} onPress={() => router.dismissTo('/courses')} />
+    </EmptyState>
+  );
+  return (
+    <Screen title={t('training.record.title')} isScrollable={false}>
+      <CardList
+        items={useMyTrainingRecords()}
+        getKey={(record) => record.id}
+        renderRow={(record) => <TrainingRecordRow record={record} />}
+        getSectionTitle={() => t('training.record.attempts')}
+        header={header}
+        emptyState={emptyState}
+        onRefresh={() => engine.synchronize()}
+      />
+    </Screen>
+  );
+}
