@@ -1,1 +1,6 @@
-export type RiskPointTables = Record<never, never>;
+import type { RiskPoint } from '@plant-safety/domain/risk-points/risk-point-schema';
+
+export interface RiskPointTables {
+  riskPoints: Omit<RiskPoint, 'equipmentIds'>;
+  riskPointEquipment: { riskPointId: string; equipmentId: string; equipmentIndex: number };
+}
