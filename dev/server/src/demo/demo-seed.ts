@@ -8,6 +8,7 @@ import { listCertificateScenarios } from './demo-certificates';
 import { listHandoverScenarios } from './demo-handovers';
 import { listHazardScenarios } from './demo-hazards';
 import { listMaintenancePlanScenarios } from './demo-maintenance-plans';
+import { markOldNotificationsRead } from './demo-notifications';
 import { listPermitScenarios } from './demo-permits';
 import { createDemoPlant } from './demo-plant';
 import { listProcessCardScenarios } from './demo-process-cards';
@@ -52,6 +53,8 @@ export async function seedDemoPlant(databaseUrl: string, fileDirectory: string, 
     const plant = await createDemoPlant(server.url);
     const timeline = new DemoTimeline(clock, endAt, server.runJobs);
     await timeline.runScenarios(SCENARIO_SOURCES.flatMap((listScenarios) => listScenarios(plant, timeline)));
+    await markOldNotificationsRead(plant);
+    await plant.users.admin.post('/plants/renew-invite');
   } finally {
     await server.stop();
   }

@@ -8,6 +8,7 @@ import { transferPermits } from '../permits/permit-transfer-service';
 import { replaceInvite } from '../plants/invite-service';
 import { lockPlantAsAdmin } from '../plants/plant-lock';
 import { updatePlantRow } from '../plants/plant-repository';
+import { transferRiskPoints } from '../risk-points/risk-point-service';
 import { generateRounds } from '../rounds/round-jobs';
 import { transferRoutes } from '../routes/route-service';
 import { getUser, listActiveUsers, updateUserRow } from '../users/user-repository';
@@ -62,6 +63,7 @@ export async function deactivateUser(
   const transfer = { userId, successor: successorId ? await getUser(transaction, successorId) : null };
   await transferPlantManagement(context, plant, transfer);
   await transferRoutes(context, transfer);
+  await transferRiskPoints(context, transfer);
   await transferPermits(context, transfer);
   await transferWorkOrders(context, transfer);
   await transferHazards(context, transfer);
