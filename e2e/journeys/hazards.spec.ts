@@ -14,7 +14,10 @@ test('a major hazard that is reported offline warns until it is sent', async ({ 
   await phone.captureScreen('hazard-equipment-picker');
   await phone.enterText(t('common.search'), 'r101');
   await phone.tapControl('R-101 Esterification reactor');
-  await phone.tapControl(t('hazards.grades.major'));
+  await phone.tapControl(t('hazards.major.help'));
+  await phone.captureScreen('hazard-major-topics');
+  await phone.enterText(t('common.search'), '5.5.2');
+  await phone.tapControl(`5.5.2 ${t('hazards.major.topics.5.5.2')}`);
   await phone.captureScreen('hazard-form');
   await phone.tapControl(t('common.submit'));
 
@@ -51,9 +54,12 @@ test('a supervisor assigns a major hazard', async ({ openPhone, t }) => {
   await phone.chooseOption(t('hazards.assign.assignee'), 'Liu Yang');
   await phone.enterText(t('hazards.detail.interimControl'), 'No filling until the interlock is back');
   await phone.captureScreen('hazard-assignment');
+  await phone.enterText(t('hazards.major.rectificationMeasures'), 'Replace the level switch and test the trip');
   await phone.tapControl(t('hazards.assign.action'));
 
   await expect(phone.getText(t('hazards.detail.awaitsFix', { names: 'Liu Yang' }))).toBeVisible();
+  await phone.getText('Replace the level switch and test the trip').scrollIntoViewIfNeeded();
+  await phone.captureScreen('hazard-rectification-plan');
 });
 
 test('a supervisor sends a fix back', async ({ openPhone, t }) => {

@@ -18,6 +18,9 @@ export const HAZARD_GRADES = ['general', 'major'] as const;
 export const OPEN_HAZARD_STATES = ['reported', 'assigned', 'fixing', 'awaiting_verify'] as const;
 const HAZARD_STATES = [...OPEN_HAZARD_STATES, 'closed', 'rejected'] as const;
 
+/** The parts of a major hazard's rectification plan. */
+export const RECTIFICATION_PLAN_FIELDS = ['rectificationMeasures', 'rectificationFunds', 'emergencyPlan'] as const;
+
 const HAZARD_ACTIONS = [
   'reported',
   'assigned',

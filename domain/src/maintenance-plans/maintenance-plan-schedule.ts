@@ -1,5 +1,5 @@
-import type { Instant } from '../time/instant';
-import { addDays, countDays, toInstant, toLocalDate, type LocalDate } from '../time/plant-time';
+import { compareInstants, type Instant } from '../time/instant';
+import { addDays, countDays, toLocalDate, type LocalDate } from '../time/plant-time';
 import type { WorkOrder } from '../work-orders/work-order-schema';
 import type { MaintenancePlan } from './maintenance-plan-schema';
 
@@ -14,8 +14,8 @@ export function getOrderCreationDate(plan: MaintenancePlan): LocalDate {
   return addDays(plan.nextDueOn, -plan.leadDays);
 }
 
-export function getPlanDueTime(plan: MaintenancePlan, timeZone: string): Instant {
-  return toInstant({ date: plan.nextDueOn, time: '23:59' }, timeZone);
+export function compareNextDueDates(first: MaintenancePlan, second: MaintenancePlan): number {
+  return compareInstants(first.nextDueOn, second.nextDueOn);
 }
 
 /**

@@ -1,8 +1,8 @@
 import type { Equipment } from '../equipment/equipment-schema';
-import { DomainError } from '../errors/domain-errors';
+import { ConflictError, DomainError } from '../errors/domain-errors';
 import type { Hazard } from '../hazards/hazard-schema';
-import { getPlanDueTime } from '../maintenance-plans/maintenance-plan-schedule';
 import type { MaintenancePlan } from '../maintenance-plans/maintenance-plan-schema';
+import type { Permit } from '../permits/permit-schema';
 import { getCaptureTime, type ActionContext } from '../records/action-context';
 import type { QueuedInput } from '../records/field-schemas';
 import { appendEvent, appendJobEvent } from '../records/history-event';
@@ -22,7 +22,7 @@ import {
   type WorkOrderInput,
   type WorkOrderVerification,
 } from './work-order-schema';
-import { UNFINISHED_STATES } from './work-order-status';
+import { getDueTime, listBlockingPermits, UNFINISHED_STATES } from './work-order-status';
 
 const INITIAL_FIELDS = {
   number: null,
@@ -88,7 +88,7 @@ export function createPlannedWorkOrder(
     hazardId: null,
     maintenancePlanId: plan.id,
     requesterId: null,
-    dueAt: getPlanDueTime(plan, timeZone),
+    dueAt: getDueTime(plan.nextDueOn, timeZone),
     createdAt: context.now,
     history: appendJobEvent([], 'scheduled', context),
   };
@@ -158,13 +158,22 @@ export function completeWorkOrder(workOrder: WorkOrder, input: WorkOrderCompleti
   };
 }
 
-export function verifyWorkOrder(workOrder: WorkOrder, input: WorkOrderVerification, context: ActionContext): WorkOrder {
+/** `permits` contains at least the order's unclosed permits. */
+export function verifyWorkOrder(
+  workOrder: WorkOrder,
+  input: WorkOrderVerification,
+  context: ActionContext,
+  permits: readonly Permit[],
+): WorkOrder {
   assertAllowed(isWorkOrderVerifier(context.actor, workOrder), context.actor, `verify work order ${workOrder.id}`);
   assertState(workOrder, ['done']);
   if (!input.accepted) {
     const history = appendEvent(workOrder.history, 'verification_failed', context, input);
     return { ...workOrder, state: 'in_progress', completedAt: null, history };
   }
+  const [permit] = listBlockingPermits(workOrder, permits, context.now);
+  if (permit)
+    throw new ConflictError('unclosed_permit', `permit ${permit.id} of work order ${workOrder.id} is not closed`);
   const history = appendEvent(workOrder.history, 'verified', context, input);
   return { ...workOrder, state: 'verified', closedAt: context.now, history };
 }

@@ -50,6 +50,23 @@ test('an assigned hazard that becomes major needs another assignment', () => {
   expect(needsAssignment(hazard)).toBe(true);
 });
 
+test('a reassignment keeps the clause and the rectification plan', () => {
+  const plan = {
+    clause: '5.5.7',
+    rectificationMeasures: 'New switch',
+    rectificationFunds: '¥900',
+    emergencyPlan: 'Stop',
+  };
+
+  expect(assignToWorker(buildHazard({ grade: 'major', interimControl: 'No filling', ...plan }))).toMatchObject(plan);
+});
+
+test('a downgrade removes the clause', () => {
+  const hazard = buildHazard({ grade: 'major', clause: '5.5.7' });
+
+  expect(regradeHazard(hazard, { grade: 'general', note: 'Tank is empty' }, supervisorContext).clause).toBeNull();
+});
+
 test('only the assignee can start the fix', () => {
   expect(() => startHazardFix(assignToWorker(buildHazard()), {}, supervisorContext)).toThrow('is not allowed');
 });
@@ -66,6 +83,7 @@ test.each([
   ['another worker', worker, {}, false],
   ['a safety officer', buildUser({ roles: ['ehs'] }), {}, false],
   ['an assignee who is a supervisor', supervisor, { assigneeId: supervisor.id }, false],
+  ['a supervisor who has one of its work orders', supervisor, { workOrderAssigneeIds: [supervisor.id] }, false],
 ])('canVerifyHazard for %s', (_description, actor, overrides, expected) => {
   expect(canVerifyHazard(actor, buildHazard({ state: 'awaiting_verify', ...overrides }))).toBe(expected);
 });

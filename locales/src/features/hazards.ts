@@ -1,4 +1,5 @@
 import type { ErrorMessages, MessageTree } from '../message-types';
+import { majorHazardTopics } from './major-hazard-topics';
 
 export const hazardMessages = {
   title: ['Hazards', '隐患'],
@@ -26,6 +27,19 @@ export const hazardMessages = {
     title: ['What is wrong?', '发现了什么问题？'],
     grade: ['Grade', '隐患等级'],
     reported: ['Hazard reported', '隐患已上报'],
+  },
+  major: {
+    help: ['What counts as major?', '哪些属于重大隐患？'],
+    helpText: [
+      "Short topics of AQ 3067-2026; the standard's own text decides. Choosing one grades the hazard as major.",
+      '以上为 AQ 3067-2026 条款要点，判定以标准原文为准。选择后将定为重大隐患。',
+    ],
+    clause: ['AQ 3067 clause', 'AQ 3067 判定条款'],
+    topics: majorHazardTopics,
+    plan: ['Rectification plan', '治理方案'],
+    rectificationMeasures: ['Measures', '治理措施'],
+    rectificationFunds: ['Funds', '资金保障'],
+    emergencyPlan: ['Emergency plan', '应急预案'],
   },
   detail: {
     before: ['Before', '整改前'],
@@ -102,4 +116,5 @@ export const hazardErrors: ErrorMessages = {
   ],
   note_or_photo_required: ['Add a note or a photo.', '请填写说明或添加照片。'],
   reason_required: ['Give a reason.', '请填写原因。'],
+  time_in_past: ['Choose a time in the future.', '请选择将来的时间。'],
 };

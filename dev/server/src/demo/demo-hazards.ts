@@ -1,8 +1,10 @@
-import type { Hazard, HazardGrade, HazardState } from '@plant-safety/domain/hazards/hazard-schema';
+import type { Hazard, HazardAssignment, HazardGrade, HazardState } from '@plant-safety/domain/hazards/hazard-schema';
+import type { Part, WorkOrder } from '@plant-safety/domain/work-orders/work-order-schema';
 import type { SampleScene } from '@plant-safety/preview/src/sample-photos';
 import type { DemoAccountName } from './demo-accounts';
 import type { DemoPlant } from './demo-plant';
 import type { DemoTimeline, Scenario } from './demo-timeline';
+import { runRepairScenario } from './demo-work-orders';
 
 interface DemoHazard {
   ageHours: number;
@@ -13,7 +15,9 @@ interface DemoHazard {
   /** Defaults to `closed`. */
   state?: HazardState;
   assignee?: DemoAccountName;
-  interimControl?: string;
+  assignment?: Partial<HazardAssignment>;
+  /** Its verification finishes the fix. */
+  workOrder?: { title: string; labourHours: number; parts: Part[] };
   fixNote?: string;
   subject?: SampleScene['subject'];
 }
@@ -27,7 +31,13 @@ const HAZARDS: DemoHazard[] = [
     tag: 'GD-201',
     title: 'Gas detector fails its bump test',
     grade: 'major',
-    interimControl: 'Portable detector at the pumps, read every hour',
+    assignment: {
+      interimControl: 'Portable detector at the pumps, read every hour',
+      clause: '5.4.2',
+      rectificationMeasures: 'Replace the sensor, calibrate it and test the alarm in the control room',
+      rectificationFunds: '¥4,800 from the safety budget',
+      emergencyPlan: 'On a portable alarm, stop the pumps and clear the pump house',
+    },
     fixNote: 'Sensor replaced and calibrated',
   },
   { ageHours: 400, tag: 'FS-301', title: 'Pallets block the foam station', fixNote: 'Cleared, floor marked' },
@@ -57,6 +67,7 @@ const HAZARDS: DemoHazard[] = [
     description: 'About one drop every five seconds while the pump runs.',
     state: 'awaiting_verify',
     fixNote: 'New seal, dry after 30 min',
+    workOrder: { title: 'Replace seal', labourHours: 2, parts: [{ name: 'Mechanical seal', qty: 1 }] },
     subject: 'pump',
   },
   {
@@ -70,12 +81,9 @@ const HAZARDS: DemoHazard[] = [
   },
 ];
 
-async function runHazardScenario(
-  { users, getLocation, uploadPhoto }: DemoPlant,
-  timeline: DemoTimeline,
-  demoHazard: DemoHazard,
-): Promise<void> {
-  const { ageHours, tag, title, description, grade = 'general', state, interimControl, fixNote, subject } = demoHazard;
+async function runHazardScenario(plant: DemoPlant, timeline: DemoTimeline, demoHazard: DemoHazard): Promise<void> {
+  const { users, getLocation, uploadPhoto } = plant;
+  const { ageHours, tag, title, description, grade = 'general', state, workOrder, fixNote, subject } = demoHazard;
   const assignee = users[demoHazard.assignee ?? 'technician'];
   const reporter = assignee === users.worker ? users.operator : users.worker;
   const uploadPhotos = async (isDefective: boolean): Promise<string[]> =>
@@ -97,7 +105,7 @@ async function runHazardScenario(
   await users.supervisor.post(`${path}/assign`, {
     assigneeId: assignee.id,
     dueAt: timeline.getRelativeTime(72 - ageHours),
-    interimControl,
+    ...demoHazard.assignment,
   });
   if (state === 'assigned') return;
 
@@ -105,8 +113,20 @@ async function runHazardScenario(
   await assignee.post(`${path}/start`);
   if (state === 'fixing') return;
 
-  await timeline.waitUntilHoursAgo(ageHours - 28.9);
-  await assignee.post(`${path}/complete`, { note: fixNote, photoUrls: await uploadPhotos(false) });
+  if (workOrder) {
+    const input = { ...getLocation(tag), hazardId: hazard.id, title: workOrder.title, priority: 'normal' };
+    const { id } = await assignee.post<WorkOrder>('/work-orders', input);
+    await runRepairScenario(plant, timeline, id, {
+      ...workOrder,
+      ageHours: ageHours - 26.3,
+      tag,
+      note: fixNote,
+      subject,
+    });
+  } else {
+    await timeline.waitUntilHoursAgo(ageHours - 28.9);
+    await assignee.post(`${path}/complete`, { note: fixNote, photoUrls: await uploadPhotos(false) });
+  }
   if (state === 'awaiting_verify') return;
 
   await timeline.waitUntilHoursAgo(ageHours - 48.2);

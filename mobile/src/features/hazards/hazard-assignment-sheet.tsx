@@ -1,4 +1,9 @@
-import { hazardAssignmentSchema, type Hazard, type HazardGrade } from '@plant-safety/domain/hazards/hazard-schema';
+import {
+  hazardAssignmentSchema,
+  RECTIFICATION_PLAN_FIELDS,
+  type Hazard,
+  type HazardGrade,
+} from '@plant-safety/domain/hazards/hazard-schema';
 import { createIssueOptions } from '@plant-safety/domain/records/field-schemas';
 import { addDays, toInstant } from '@plant-safety/domain/time/plant-time';
 import type { ReactElement } from 'react';
@@ -11,8 +16,10 @@ import { bindField } from '../../ui/forms/field-frame';
 import { FormSheet } from '../../ui/forms/form-sheet';
 import { TextField } from '../../ui/forms/text-field';
 import { useSchemaForm } from '../../ui/forms/use-schema-form';
+import { Section } from '../../ui/section';
 import { showSuccessToast } from '../../ui/toast';
 import { UserField } from '../users/user-fields';
+import { ClauseField } from './major-hazard-fields';
 
 const DEFAULT_DAY_COUNTS: Record<HazardGrade, number> = { general: 3, major: 1 };
 const DEFAULT_DUE_TIME = '17:00';
@@ -31,6 +38,10 @@ export function HazardAssignmentSheet({ hazard, onClose }: { hazard: Hazard; onC
       assigneeId: hazard.assigneeId,
       dueAt: hazard.dueAt !== null && hazard.dueAt > now ? hazard.dueAt : defaultDueAt,
       interimControl: hazard.interimControl ?? '',
+      clause: hazard.clause,
+      rectificationMeasures: hazard.rectificationMeasures ?? '',
+      rectificationFunds: hazard.rectificationFunds ?? '',
+      emergencyPlan: hazard.emergencyPlan ?? '',
     },
     schema: hazardAssignmentSchema.refine(
       ({ dueAt }) => dueAt > now,
@@ -57,16 +68,33 @@ export function HazardAssignmentSheet({ hazard, onClose }: { hazard: Hazard; onC
         {(field) => <DateTimeField label={t('hazards.assign.dueAt')} {...bindField(field)} />}
       </form.Field>
       {hazard.grade === 'major' && (
-        <form.Field name="interimControl">
-          {(field) => (
-            <TextField
-              label={t('hazards.detail.interimControl')}
-              hint={t('hazards.assign.interimControlHint')}
-              multiline
-              {...bindField(field)}
-            />
-          )}
-        </form.Field>
+        <>
+          <form.Field name="interimControl">
+            {(field) => (
+              <TextField
+                label={t('hazards.detail.interimControl')}
+                hint={t('hazards.assign.interimControlHint')}
+                multiline
+                {...bindField(field)}
+              />
+            )}
+          </form.Field>
+          <form.Field name="clause">{(field) => <ClauseField {...bindField(field)} />}</form.Field>
+          <Section title={t('hazards.major.plan')}>
+            {RECTIFICATION_PLAN_FIELDS.map((fieldName) => (
+              <form.Field key={fieldName} name={fieldName}>
+                {(field) => (
+                  <TextField
+                    label={t(`hazards.major.${fieldName}`)}
+                    hint={t('common.optional')}
+                    multiline={fieldName !== 'rectificationFunds'}
+                    {...bindField(field)}
+                  />
+                )}
+              </form.Field>
+            ))}
+          </Section>
+        </>
       )}
     </FormSheet>
   );

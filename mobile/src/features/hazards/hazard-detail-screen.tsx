@@ -1,5 +1,5 @@
 import { listHazardVerifiers } from '@plant-safety/domain/hazards/hazard-permissions';
-import type { Hazard } from '@plant-safety/domain/hazards/hazard-schema';
+import { RECTIFICATION_PLAN_FIELDS, type Hazard } from '@plant-safety/domain/hazards/hazard-schema';
 import { FIX_STATES } from '@plant-safety/domain/hazards/hazard-status';
 import { selectAreaSupervisors } from '@plant-safety/domain/users/user-roles';
 import type { User } from '@plant-safety/domain/users/user-schema';
@@ -7,7 +7,6 @@ import type { ReactElement } from 'react';
 import { useTranslate } from '../../session/use-account';
 import { useStoredRecord, useStoredRecords } from '../../session/use-records';
 import { useTimeFormatter } from '../../session/use-time-formatter';
-import { ListCard } from '../../ui/card';
 import { FactList } from '../../ui/fact-list';
 import { Row } from '../../ui/layout';
 import { PhotoCover } from '../../ui/photos/photo-cover';
@@ -17,12 +16,14 @@ import { SendStatusBadge } from '../../ui/records/send-status-badge';
 import { Timeline } from '../../ui/records/timeline';
 import { ActionFooter } from '../../ui/screens/action-footer';
 import { Screen } from '../../ui/screens/screen';
+import { Section } from '../../ui/section';
 import { joinFacts, Text } from '../../ui/text';
-import { EquipmentLinkRow } from '../equipment/equipment-rows';
 import { formatAlternativeNames } from '../users/user-text';
 import { useHazardActions } from './hazard-actions';
 import { HazardGradeBadge, HazardStateBadge } from './hazard-badges';
+import { HazardLinks } from './hazard-links';
 import { HazardNotices } from './hazard-notices';
+import { formatClause } from './major-hazard-fields';
 
 function useWaitingText(hazard: Hazard): string | null {
   const t = useTranslate();
@@ -41,6 +42,17 @@ function useWaitingText(hazard: Hazard): string | null {
     case 'rejected':
       return null;
   }
+}
+
+function RectificationPlan({ hazard }: { hazard: Hazard }): ReactElement | null {
+  const t = useTranslate();
+  const facts = RECTIFICATION_PLAN_FIELDS.map((name) => ({ label: t(`hazards.major.${name}`), value: hazard[name] }));
+  if (facts.every(({ value }) => value === null)) return null;
+  return (
+    <Section title={t('hazards.major.plan')}>
+      <FactList facts={facts} />
+    </Section>
+  );
 }
 
 function HazardDetail({ hazard }: { hazard: Hazard }): ReactElement {
@@ -71,8 +83,14 @@ function HazardDetail({ hazard }: { hazard: Hazard }): ReactElement {
           <PhotoCover label={t('hazards.detail.after')} urls={hazard.fixPhotoUrls} />
         </Row>
       )}
-      <FactList facts={[{ label: t('hazards.detail.interimControl'), value: hazard.interimControl }]} />
-      <ListCard>{hazard.equipmentId !== null && <EquipmentLinkRow equipmentId={hazard.equipmentId} />}</ListCard>
+      <FactList
+        facts={[
+          { label: t('hazards.detail.interimControl'), value: hazard.interimControl },
+          { label: t('hazards.major.clause'), value: hazard.clause && formatClause(hazard.clause, t) },
+        ]}
+      />
+      <HazardLinks hazard={hazard} />
+      <RectificationPlan hazard={hazard} />
       <Timeline history={hazard.history} getMessageKey={(action) => `hazards.events.${action}`} />
       {sheet}
     </Screen>

@@ -1,11 +1,11 @@
 import { hazardInputSchema, type HazardGrade } from '@plant-safety/domain/hazards/hazard-schema';
+import type { MajorHazardClause } from '@plant-safety/domain/hazards/major-hazard-clauses';
 import { useStore } from '@tanstack/react-form';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useServices } from '../../services/services-context';
 import { useTranslate } from '../../session/use-account';
 import { useSession } from '../../session/use-session';
-import { ChoiceField } from '../../ui/forms/choice-field';
 import { bindField } from '../../ui/forms/field-frame';
 import { FormScreen } from '../../ui/forms/form-screen';
 import { TextField } from '../../ui/forms/text-field';
@@ -19,11 +19,13 @@ import { useDefaultAreaId } from '../areas/use-areas';
 import { EquipmentField } from '../equipment/equipment-fields';
 import { hazardCommands } from './hazard-commands';
 import type { HazardPrefill } from './hazard-navigation';
+import { ClauseField, GradeField } from './major-hazard-fields';
 
 interface HazardValues {
   title: string;
   description: string;
   grade: HazardGrade;
+  clause: MajorHazardClause | null;
   photoUrls: string[];
   areaId: string | null;
   equipmentId: string | null;
@@ -37,6 +39,7 @@ function getDefaultValues(prefill: HazardPrefill, defaultAreaId: string | null):
     title: prefill.title ?? '',
     description: prefill.description ?? '',
     grade: 'general',
+    clause: null,
     photoUrls: prefill.photoUrls ? prefill.photoUrls.split(',') : [],
     areaId: prefill.areaId ?? defaultAreaId,
     equipmentId: prefill.equipmentId ?? null,
@@ -64,6 +67,7 @@ export function HazardFormScreen({ prefill }: { prefill: HazardPrefill }): React
     },
   });
   const areaId = useStore(form.store, ({ values }) => values.areaId);
+  const grade = useStore(form.store, ({ values }) => values.grade);
 
   return (
     <FormScreen title={t('hazards.report')} submitLabel={t('common.submit')} controller={controller}>
@@ -78,16 +82,10 @@ export function HazardFormScreen({ prefill }: { prefill: HazardPrefill }): React
       </form.Field>
       <form.Field name="grade">
         {(field) => (
-          <ChoiceField
-            label={t('hazards.form.grade')}
-            options={[
-              { value: 'general', label: t('hazards.grades.general') },
-              { value: 'major', label: t('hazards.grades.major'), tone: 'danger' },
-            ]}
-            {...bindField(field)}
-          />
+          <GradeField onClauseChange={(clause) => form.setFieldValue('clause', clause)} {...bindField(field)} />
         )}
       </form.Field>
+      {grade === 'major' && <form.Field name="clause">{(field) => <ClauseField {...bindField(field)} />}</form.Field>}
       <form.Field name="areaId">{(field) => <AreaField {...bindField(field)} />}</form.Field>
       <form.Field name="equipmentId">
         {(field) => (

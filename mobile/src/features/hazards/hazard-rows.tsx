@@ -3,20 +3,17 @@ import { getHazardDeadline, isHazardOpen } from '@plant-safety/domain/hazards/ha
 import { getDurationMs, HOUR_MS } from '@plant-safety/domain/time/instant';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useTranslate } from '../../session/use-account';
 import { useTimeFormatter } from '../../session/use-time-formatter';
 import { IconTile } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
 import { openRecord } from '../../ui/navigation';
-import { Photo } from '../../ui/photos/photo';
+import { RowThumbnail } from '../../ui/records/row-thumbnail';
 import { SendStatusBadge } from '../../ui/records/send-status-badge';
 import { StatusLine, type StatusDetail } from '../../ui/records/status-line';
 import { joinFacts } from '../../ui/text';
 import { LocationLine } from '../equipment/location-line';
 import { HazardGradeBadge, HazardStateBadge } from './hazard-badges';
-
-const THUMBNAIL_SIZE = 56;
 
 function useDeadlineDetail(hazard: Hazard): StatusDetail {
   const t = useTranslate();
@@ -31,20 +28,10 @@ function useDeadlineDetail(hazard: Hazard): StatusDetail {
 }
 
 export const HazardRow = memo(function HazardRow({ hazard }: { hazard: Hazard }): ReactElement {
-  const [photoUrl] = hazard.photoUrls;
-  const thumbnail = (
-    <View style={styles.leading}>
-      {photoUrl ? (
-        <Photo url={photoUrl} style={styles.thumbnail} />
-      ) : (
-        <IconTile icon={TriangleAlert} size={THUMBNAIL_SIZE} />
-      )}
-    </View>
-  );
   return (
     <ListRow
       title={hazard.title}
-      leading={thumbnail}
+      leading={<RowThumbnail photoUrl={hazard.photoUrls[0]} icon={TriangleAlert} />}
       hasChevron={false}
       onPress={() => openRecord('hazard', hazard.id)}
     >
@@ -70,8 +57,3 @@ export function HazardLinkRow({ hazard }: { hazard: Hazard }): ReactElement {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  leading: { alignSelf: 'flex-start' },
-  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE },
-});

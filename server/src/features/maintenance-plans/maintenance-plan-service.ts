@@ -1,9 +1,5 @@
 import { canEditMaintenancePlans } from '@plant-safety/domain/maintenance-plans/maintenance-plan-permissions';
-import {
-  getLeadDays,
-  getNextDueDate,
-  getPlanDueTime,
-} from '@plant-safety/domain/maintenance-plans/maintenance-plan-schedule';
+import { getLeadDays, getNextDueDate } from '@plant-safety/domain/maintenance-plans/maintenance-plan-schedule';
 import type {
   MaintenancePlan,
   MaintenancePlanInput,
@@ -12,6 +8,7 @@ import type {
 import { assertAllowed, assertCurrentVersion } from '@plant-safety/domain/records/record-assertions';
 import { assertEquipmentNotArchived } from '@plant-safety/domain/work-orders/equipment-repair-status';
 import type { WorkOrder } from '@plant-safety/domain/work-orders/work-order-schema';
+import { getDueTime } from '@plant-safety/domain/work-orders/work-order-status';
 import { rescheduleWorkOrder } from '@plant-safety/domain/work-orders/work-order-transitions';
 import type { RequestContext } from '../../database/transaction-context';
 import { getEquipmentForUpdate } from '../equipment/equipment-repository';
@@ -54,7 +51,8 @@ async function rescheduleOpenOrder(context: RequestContext, plan: MaintenancePla
   const workOrder = await findPlannedWorkOrderForUpdate(transaction, plan.id);
   if (!workOrder) return;
   const { timeZone } = await getPlant(transaction, plantId);
-  await saveWorkOrderTransition(transaction, rescheduleWorkOrder(workOrder, getPlanDueTime(plan, timeZone), context));
+  const dueAt = getDueTime(plan.nextDueOn, timeZone);
+  await saveWorkOrderTransition(transaction, rescheduleWorkOrder(workOrder, dueAt, context));
 }
 
 export async function updateMaintenancePlan(

@@ -14,6 +14,7 @@ import { getEquipmentForUpdate, updateEquipmentStatus } from '../equipment/equip
 import { notifyVerificationRequired } from '../hazards/hazard-notifications';
 import { getHazardForUpdate, saveHazardTransition } from '../hazards/hazard-repository';
 import { advanceMaintenancePlan } from '../maintenance-plans/maintenance-plan-service';
+import { listUnclosedPermits } from '../permits/permit-repository';
 import { notifyWorkOrderClosed, notifyWorkOrderSentBack } from './work-order-notifications';
 import {
   getWorkOrder,
@@ -60,7 +61,10 @@ export async function verifyWorkOrder(
   input: WorkOrderVerification,
 ): Promise<WorkOrder> {
   const { transaction } = context;
-  const workOrder = transitions.verifyWorkOrder(await getWorkOrderForClosure(transaction, workOrderId), input, context);
+  const previousOrder = await getWorkOrderForClosure(transaction, workOrderId);
+  // The start of a permit also locks its order, so no permit can become active after this read.
+  const permits = await listUnclosedPermits(transaction, { workOrderId });
+  const workOrder = transitions.verifyWorkOrder(previousOrder, input, context, permits);
   await saveWorkOrderTransition(transaction, workOrder);
   if (!input.accepted) {
     await notifyWorkOrderSentBack(context, workOrder);

@@ -198,3 +198,20 @@ test.each(['worker', 'admin'])('a missed due date notifies the %s once', async (
   const titles = await listNotificationTitles(plant[recipient], workOrder.id);
   expect(titles.filter((title) => title === 'Work order is overdue')).toHaveLength(1);
 });
+
+describe('deactivation of the assignee', () => {
+  test('the successor gets the order', async () => {
+    const { id } = await createStartedWorkOrder(plant);
+    const successor = await plant.addMember();
+    await plant.admin.post(`/users/${plant.worker.id}/deactivate`, { successorId: successor.id });
+
+    expect(await plant.admin.get(`/work-orders/${id}`)).toMatchObject({ state: 'assigned', assigneeId: successor.id });
+  });
+
+  test('without a successor the order is open again', async () => {
+    const { id } = await createStartedWorkOrder(plant);
+    await plant.admin.post(`/users/${plant.worker.id}/deactivate`);
+
+    expect(await plant.admin.get(`/work-orders/${id}`)).toMatchObject({ state: 'open', assigneeId: null });
+  });
+});

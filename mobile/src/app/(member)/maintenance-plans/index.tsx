@@ -1,0 +1,1 @@
+export { MaintenancePlanListScreen as default } from '../../../features/maintenance-plans/maintenance-plan-list-screen';

@@ -1,0 +1,1 @@
+export { WorkOrderListScreen as default } from '../../../features/work-orders/work-order-list-screen';

@@ -1,0 +1,102 @@
+import { canEditMaintenancePlans } from '@plant-safety/domain/maintenance-plans/maintenance-plan-permissions';
+import { getOrderCreationDate } from '@plant-safety/domain/maintenance-plans/maintenance-plan-schedule';
+import type { MaintenancePlan } from '@plant-safety/domain/maintenance-plans/maintenance-plan-schema';
+import { isWorkOrderOpen } from '@plant-safety/domain/work-orders/work-order-status';
+import { router } from 'expo-router';
+import Archive from 'lucide-react-native/icons/archive';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState, type ReactElement } from 'react';
+import { useTranslate } from '../../session/use-account';
+import { useLinkedRecords } from '../../session/use-online-query';
+import { useCurrentUser } from '../../session/use-records';
+import { useTimeFormatter } from '../../session/use-time-formatter';
+import { Badge } from '../../ui/badge';
+import { ListCard } from '../../ui/card';
+import { FactList } from '../../ui/fact-list';
+import { goBack } from '../../ui/navigation';
+import { Notice } from '../../ui/notice';
+import { ArchiveSheet } from '../../ui/records/archive-sheet';
+import { RecordHeading } from '../../ui/records/record-heading';
+import { RECORD_ICONS } from '../../ui/records/record-icons';
+import { RecordLoader } from '../../ui/records/record-loader';
+import { Screen } from '../../ui/screens/screen';
+import { joinFacts } from '../../ui/text';
+import { EquipmentLinkRow } from '../equipment/equipment-rows';
+import { WorkOrderSection } from '../work-orders/work-order-section';
+import { MaintenancePlanKindBadge } from './maintenance-plan-rows';
+import { formatInterval } from './maintenance-plan-text';
+
+function ScheduleNotice({ plan, hasOpenOrder }: { plan: MaintenancePlan; hasOpenOrder: boolean }): ReactElement | null {
+  const t = useTranslate();
+  const { today, formatDate, formatDueDay } = useTimeFormatter();
+  if (plan.nextDueOn < today) {
+    return <Notice tone="danger" icon={ClockAlert} title={t('common.overdue')} text={formatDueDay(plan.nextDueOn)} />;
+  }
+  if (hasOpenOrder) return null;
+  const creationDate = getOrderCreationDate(plan);
+  const titleKey =
+    creationDate > today ? 'maintenancePlans.detail.nextOrderOn' : 'maintenancePlans.detail.nextOrderNow';
+  return (
+    <Notice tone="brand" icon={RECORD_ICONS.maintenance_plan} title={t(titleKey, { date: formatDate(creationDate) })} />
+  );
+}
+
+function MaintenancePlanDetail({ plan }: { plan: MaintenancePlan }): ReactElement {
+  const t = useTranslate();
+  const { formatDueDay } = useTimeFormatter();
+  const workOrders = useLinkedRecords('work_order', { maintenancePlanId: plan.id });
+  const [isArchiveSheetOpen, setIsArchiveSheetOpen] = useState(false);
+  const isActive = plan.archivedAt === null;
+  const canEdit = canEditMaintenancePlans(useCurrentUser()) && isActive;
+  const editItems = [
+    {
+      label: t('maintenancePlans.edit'),
+      icon: Pencil,
+      onPress: () => router.push(`/maintenance-plans/${plan.id}/edit`),
+    },
+    {
+      label: t('maintenancePlans.archive'),
+      icon: Archive,
+      isDestructive: true,
+      onPress: () => setIsArchiveSheetOpen(true),
+    },
+  ];
+
+  return (
+    <Screen title={t('maintenancePlans.plan')} menuItems={canEdit ? editItems : []}>
+      <RecordHeading
+        title={plan.title}
+        subtitle={joinFacts(formatInterval(plan.intervalDays, t), isActive && formatDueDay(plan.nextDueOn))}
+      >
+        <MaintenancePlanKindBadge kind={plan.kind} />
+        {!isActive && <Badge label={t('common.archived')} />}
+      </RecordHeading>
+      {isActive && <ScheduleNotice plan={plan} hasOpenOrder={workOrders.items.some(isWorkOrderOpen)} />}
+      <FactList facts={[{ label: t('maintenancePlans.form.instructions'), value: plan.description }]} />
+      <ListCard>
+        <EquipmentLinkRow equipmentId={plan.equipmentId} />
+      </ListCard>
+      <WorkOrderSection workOrders={workOrders} emptyText={t('maintenancePlans.detail.noOrders')} />
+      {isArchiveSheetOpen && (
+        <ArchiveSheet
+          recordType="maintenance_plan"
+          recordId={plan.id}
+          title={t('maintenancePlans.archive')}
+          text={t('maintenancePlans.archiveText')}
+          onArchived={goBack}
+          onClose={() => setIsArchiveSheetOpen(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function MaintenancePlanDetailScreen({ planId }: { planId: string }): ReactElement {
+  const t = useTranslate();
+  return (
+    <RecordLoader recordType="maintenance_plan" recordId={planId} title={t('maintenancePlans.plan')}>
+      {(plan) => <MaintenancePlanDetail plan={plan} />}
+    </RecordLoader>
+  );
+}
