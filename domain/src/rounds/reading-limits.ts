@@ -23,6 +23,10 @@ export const limitFields = {
 
 export const limitOrderIssue = createIssueOptions('max_below_min', 'max is less than min', ['max']);
 
+export function hasLimit({ min = null, max = null }: Partial<Limits>): boolean {
+  return min !== null || max !== null;
+}
+
 export function hasOrderedLimits({ min, max }: Partial<Limits>): boolean {
   return (min ?? -Infinity) <= (max ?? Infinity);
 }

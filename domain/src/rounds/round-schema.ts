@@ -58,6 +58,8 @@ export const roundSchema = z.object({
   startedAt: instantSchema.nullable(),
   /** Capture time of the submission. */
   completedAt: instantSchema.nullable(),
+  /** It remains set when an inspector who was offline completes the cancelled round. */
+  cancelledAt: instantSchema.nullable(),
   /** In capture order. The last result of a checkpoint counts. */
   results: z.array(resultSchema),
 });

@@ -21,6 +21,12 @@ export function getLatestResults(round: Round): Map<string, Result> {
   return new Map(round.results.map((result) => [result.checkpointId, result]));
 }
 
+/** True when `result` only adds photos or a note to its author's `earlierResult`. */
+export function isAmendment(result: Result, earlierResult: Result | undefined): boolean {
+  const comparedFields = ['userId', 'value', 'skipReason', 'abnormal'] as const;
+  return comparedFields.every((field) => result[field] === earlierResult?.[field]);
+}
+
 export function listEmptyCheckpoints(round: Round, checkpoints: Checkpoint[]): Checkpoint[] {
   const latestResults = getLatestResults(round);
   return checkpoints.filter(({ id }) => !latestResults.has(id));

@@ -36,6 +36,7 @@ export function createRound(id: string, route: Route, { opensAt, dueAt }: Period
     assigneeId: null,
     startedAt: null,
     completedAt: null,
+    cancelledAt: null,
     results: [],
   };
 }

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import {
   createFields,
-  createIssueOptions,
   createTextSchema,
   idListSchema,
   idSchema,
@@ -10,6 +9,7 @@ import {
   nameSchema,
   versionFields,
 } from '../records/field-schemas';
+import { createItemListSchema } from '../records/item-list-schema';
 import { listFilterSchema } from '../records/list-schemas';
 import { hasOrderedLimits, limitFields, limitOrderIssue } from '../rounds/reading-limits';
 
@@ -58,11 +58,6 @@ export const checkpointInputSchema = checkpointSchema
   .required({ name: true, kind: true })
   .refine(hasOrderedLimits, limitOrderIssue);
 
-function hasDistinctIds(checkpoints: { id?: string }[]): boolean {
-  const ids = checkpoints.flatMap(({ id }) => id ?? []);
-  return new Set(ids).size === ids.length;
-}
-
 const editableFieldsSchema = routeSchema
   .pick({
     areaId: true,
@@ -75,13 +70,7 @@ const editableFieldsSchema = routeSchema
     assigneeIds: true,
   })
   .partial({ intervalHours: true, dueTime: true, dueWeekday: true, paused: true })
-  .extend({
-    checkpoints: z
-      .array(checkpointInputSchema)
-      .min(1)
-      .max(MAX_CHECKPOINT_COUNT)
-      .refine(hasDistinctIds, createIssueOptions('invalid_input', 'checkpoint ids are not distinct')),
-  });
+  .extend({ checkpoints: createItemListSchema(checkpointInputSchema, MAX_CHECKPOINT_COUNT) });
 
 export const routeInputSchema = editableFieldsSchema.extend(createFields);
 export const routeUpdateSchema = editableFieldsSchema.partial().extend(versionFields);

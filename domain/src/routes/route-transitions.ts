@@ -1,3 +1,4 @@
+import { ConflictError } from '../errors/domain-errors';
 import type { ActionContext } from '../records/action-context';
 import { assertCurrentVersion } from '../records/record-assertions';
 import {
@@ -49,6 +50,7 @@ export function createRoute(
 
 /** Returns the route's next version. */
 export function reviseRoute(route: Route, input: RouteUpdate, checkpoints: Checkpoint[]): Route {
+  if (route.archivedAt !== null) throw new ConflictError('invalid_state', `route ${route.id} is archived`);
   assertCurrentVersion(route, input.version);
   return { ...route, ...input, checkpoints, version: route.version + 1 };
 }

@@ -1,4 +1,6 @@
+import type { ProcessCard } from '@plant-safety/domain/process-cards/process-card-schema';
 import type { Page } from '@plant-safety/domain/records/list-schemas';
+import type { RiskPoint } from '@plant-safety/domain/risk-points/risk-point-schema';
 import type { Round } from '@plant-safety/domain/rounds/round-schema';
 import { GRACE_MS, listPeriods, type Period } from '@plant-safety/domain/routes/route-schedule';
 import type { Route } from '@plant-safety/domain/routes/route-schema';
@@ -12,10 +14,14 @@ import type { DemoTimeline, Scenario } from './demo-timeline';
 const MISSED_ROUND_INTERVAL = 19;
 const PARTIAL_RESULT_COUNT = 3;
 
-function createRoute(
+async function createRoute(
   { users, getLocation }: DemoPlant,
   { inspectors, checkpoints, ...schedule }: DemoRoute,
 ): Promise<Route> {
+  const riskPoints = (await users.ehs.get<Page<RiskPoint>>('/risk-points')).items;
+  const parameters = (await users.ehs.get<Page<ProcessCard>>('/process-cards')).items.flatMap(
+    (card) => card.parameters,
+  );
   return users.ehs.post('/routes', {
     ...schedule,
     areaId: getLocation(checkpoints[0].tag).areaId,
@@ -24,6 +30,8 @@ function createRoute(
       ...checkpoint,
       kind: checkpoint.typicalReading ? 'numeric' : 'boolean',
       equipmentId: getLocation(checkpoint.tag).equipmentId,
+      riskPointId: riskPoints.find(({ name }) => name === checkpoint.riskPointName)?.id,
+      parameterId: parameters.find(({ name }) => name === checkpoint.name)?.id,
     })),
   });
 }

@@ -1,8 +1,10 @@
 import type { CheckpointInput, RouteInput } from '@plant-safety/domain/routes/route-schema';
 import type { DemoAccountName } from './demo-accounts';
 
+/** A process parameter of the same name supplies the limits. */
 export interface DemoCheckpoint extends Pick<CheckpointInput, 'name' | 'unit' | 'min' | 'max'> {
   tag: string;
+  riskPointName: string;
   /** Present for a numeric checkpoint. */
   typicalReading?: number;
   /** The readings of the last completed rounds. */
@@ -26,20 +28,18 @@ export const DEMO_ROUTES: DemoRoute[] = [
     inspectors: ['worker', 'operator'],
     ending: 'in_progress',
     checkpoints: [
-      { tag: 'V-101', name: 'Catalyst drum closed and dry' },
-      { tag: 'P-101A', name: 'No unusual noise or vibration' },
-      { tag: 'A-101', name: 'Agitator seal oil in sight glass' },
+      { tag: 'V-101', name: 'Catalyst drum closed and dry', riskPointName: 'Catalyst burns during charging' },
+      { tag: 'P-101A', name: 'No unusual noise or vibration', riskPointName: 'Runaway reaction in R-101' },
+      { tag: 'A-101', name: 'Agitator seal oil in sight glass', riskPointName: 'Agitator seal failure' },
       {
         tag: 'R-101',
         name: 'Jacket outlet temperature',
-        unit: '°C',
-        min: 60,
-        max: 100,
+        riskPointName: 'Runaway reaction in R-101',
         typicalReading: 82,
         finalReadings: [84, 88, 87, 94],
       },
-      { tag: 'R-101', name: 'Reactor pressure', unit: 'kPa', min: 180, max: 260, typicalReading: 215 },
-      { tag: 'PSV-101', name: 'Safety valve inlet locked open' },
+      { tag: 'R-101', name: 'Reactor pressure', riskPointName: 'Reactor overpressure', typicalReading: 215 },
+      { tag: 'PSV-101', name: 'Safety valve inlet locked open', riskPointName: 'Reactor overpressure' },
     ],
   },
   {
@@ -48,16 +48,17 @@ export const DEMO_ROUTES: DemoRoute[] = [
     ageHours: 718,
     inspectors: ['worker', 'operator'],
     checkpoints: [
-      { tag: 'P-201A', name: 'No leak at the seal' },
+      { tag: 'P-201A', name: 'No leak at the seal', riskPointName: 'Methanol release at the feed pump seal' },
       {
         tag: 'P-201A',
         name: 'Bearing temperature',
+        riskPointName: 'Methanol release at the feed pump seal',
         unit: '°C',
         max: 75,
         typicalReading: 54,
         finalReadings: [57, 62, 66, 71],
       },
-      { tag: 'GD-201', name: 'Gas detector shows no fault' },
+      { tag: 'GD-201', name: 'Gas detector shows no fault', riskPointName: 'Vapour explosion in the pump house' },
     ],
   },
   {
@@ -67,9 +68,17 @@ export const DEMO_ROUTES: DemoRoute[] = [
     inspectors: ['worker'],
     ending: 'overdue',
     checkpoints: [
-      { tag: 'T-302', name: 'Methanol tank level', unit: '%', min: 15, max: 85, typicalReading: 62 },
-      { tag: 'T-302', name: 'Bund drain valve closed' },
-      { tag: 'FS-301', name: 'Foam station accessible' },
+      {
+        tag: 'T-302',
+        name: 'Methanol tank level',
+        riskPointName: 'Methanol tank overfill',
+        unit: '%',
+        min: 15,
+        max: 85,
+        typicalReading: 62,
+      },
+      { tag: 'T-302', name: 'Bund drain valve closed', riskPointName: 'Methanol escapes the bund' },
+      { tag: 'FS-301', name: 'Foam station accessible', riskPointName: 'Tank farm fire' },
     ],
   },
   {
@@ -79,17 +88,15 @@ export const DEMO_ROUTES: DemoRoute[] = [
     ageHours: 96,
     inspectors: ['operator'],
     checkpoints: [
-      { tag: 'C-401', name: 'Column top temperature', unit: '°C', min: 54, max: 60, typicalReading: 57 },
+      { tag: 'C-401', name: 'Column top temperature', riskPointName: 'Column overpressure', typicalReading: 57 },
       {
         tag: 'V-401',
         name: 'Reflux drum level',
-        unit: '%',
-        min: 30,
-        max: 70,
+        riskPointName: 'Reflux drum overflow',
         typicalReading: 50,
         finalReadings: [74, 58],
       },
-      { tag: 'P-401', name: 'Reflux pump runs smoothly' },
+      { tag: 'P-401', name: 'Reflux pump runs smoothly', riskPointName: 'Column overpressure' },
     ],
   },
   {
@@ -98,8 +105,15 @@ export const DEMO_ROUTES: DemoRoute[] = [
     ageHours: 718,
     inspectors: ['technician'],
     checkpoints: [
-      { tag: 'P-501', name: 'Fire main pressure', unit: 'bar', min: 7, typicalReading: 8.4 },
-      { tag: 'G-501', name: 'Generator starts on test' },
+      {
+        tag: 'P-501',
+        name: 'Fire main pressure',
+        riskPointName: 'Loss of fire water',
+        unit: 'bar',
+        min: 7,
+        typicalReading: 8.4,
+      },
+      { tag: 'G-501', name: 'Generator starts on test', riskPointName: 'Power loss stops cooling' },
     ],
   },
 ];

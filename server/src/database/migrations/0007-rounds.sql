@@ -12,13 +12,15 @@ create table rounds (
   assignee_id uuid,
   started_at timestamptz check (started_at >= opens_at),
   completed_at timestamptz,
+  cancelled_at timestamptz,
   primary key (id, plant_id),
   foreign key (plant_id, route_id) references routes (plant_id, id),
   foreign key (plant_id, area_id) references areas (plant_id, id),
   foreign key (plant_id, assignee_id) references users (plant_id, id),
   check ((state = 'done') = (completed_at is not null))
 );
-create unique index one_round_per_period on rounds (route_id, plant_id, frequency, opens_at) where state <> 'cancelled';
+-- An offline inspector can complete a cancelled round whose period has a replacement, so the state cannot decide.
+create unique index one_round_per_period on rounds (route_id, plant_id, frequency, opens_at) where cancelled_at is null;
 create index on rounds (plant_id, due_at, id);
 create index on rounds (route_id, due_at, id);
 create index on rounds (route_id, completed_at) where completed_at is not null;

@@ -1,1 +1,5 @@
-export type HandoverTables = Record<never, never>;
+import type { Handover } from '@plant-safety/domain/handovers/handover-schema';
+
+export interface HandoverTables {
+  handovers: Handover;
+}

@@ -10,19 +10,22 @@ import type { PlantContext } from '../../database/transaction-context';
 
 const TREND_DURATION_MS = 30 * DAY_MS;
 
-/** The numeric results that no later result of the same round and checkpoint has corrected. */
+/** True for a row of `results` that no later result of the same round and checkpoint has corrected. */
+export const isLatestResult = sql<boolean>`receipt_index = (
+  select receipt_index from results as latest
+  where latest.round_id = results.round_id and latest.checkpoint_id = results.checkpoint_id
+  order by latest.at desc, latest.receipt_index desc limit 1
+)`;
+
+/** The numeric results that count. */
 function selectReadings(
   transaction: Transaction,
 ): SelectQueryBuilder<Tables, 'results', { at: Instant; value: number }> {
-  const isCountedReading = sql<boolean>`jsonb_typeof(value) = 'number' and receipt_index = (
-    select receipt_index from results as latest
-    where latest.round_id = results.round_id and latest.checkpoint_id = results.checkpoint_id
-    order by latest.at desc, latest.receipt_index desc limit 1
-  )`;
   return transaction
     .selectFrom('results')
     .select(['at', sql<number>`value`.as('value')])
-    .where(isCountedReading);
+    .where(sql<boolean>`jsonb_typeof(value) = 'number'`)
+    .where(isLatestResult);
 }
 
 /** The readings that drift detection needs, in time order. */
@@ -61,7 +64,9 @@ export async function listTrends(
     .execute();
   const trendsById = new Map<string, Trend>();
   for (const { at, value, ...latestFields } of readings) {
-    const points = trendsById.get(latestFields.id)?.points ?? [];
+    const trend = trendsById.get(latestFields.id);
+    // A change of unit starts a new series.
+    const points = trend?.unit === latestFields.unit ? trend.points : [];
     points.push({ at, value });
     trendsById.set(latestFields.id, { ...latestFields, points });
   }

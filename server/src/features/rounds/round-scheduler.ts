@@ -16,6 +16,11 @@ interface ScheduleDifference {
   missingPeriods: Period[];
 }
 
+/** True for the replacement of a cancelled round that an offline inspector has completed. */
+function isPeriodComplete({ frequency, opensAt }: RoundRow, rounds: RoundRow[]): boolean {
+  return rounds.some((round) => round.state === 'done' && round.frequency === frequency && round.opensAt === opensAt);
+}
+
 function compareWithSchedule(route: Route, rounds: RoundRow[], plant: Plant, now: Instant): ScheduleDifference {
   const pendingRounds = rounds.filter(({ state }) => state === 'pending');
   if (!isRouteActive(route)) return { obsoleteRounds: pendingRounds, missingPeriods: [] };
@@ -30,7 +35,10 @@ function compareWithSchedule(route: Route, rounds: RoundRow[], plant: Plant, now
   );
   const dueTimesByOpeningTime = new Map(validPeriods.map(({ opensAt, dueAt }) => [opensAt, dueAt]));
   const obsoleteRounds = pendingRounds.filter(
-    ({ frequency, opensAt, dueAt }) => frequency !== route.frequency || dueTimesByOpeningTime.get(opensAt) !== dueAt,
+    (round) =>
+      round.frequency !== route.frequency ||
+      dueTimesByOpeningTime.get(round.opensAt) !== round.dueAt ||
+      isPeriodComplete(round, rounds),
   );
 
   const remainingRounds = rounds.filter(
@@ -56,7 +64,7 @@ export async function rescheduleRounds({ transaction, plantId, now }: PlantConte
     const outdatedRounds = rounds.filter(
       ({ routeName, areaId }) => routeName !== route.name || areaId !== route.areaId,
     );
-    await updatePendingRounds(transaction, obsoleteRounds, { state: 'cancelled' });
+    await updatePendingRounds(transaction, obsoleteRounds, { state: 'cancelled', cancelledAt: now });
     await updatePendingRounds(transaction, outdatedRounds, { routeName: route.name, areaId: route.areaId });
     await insertRounds(
       transaction,

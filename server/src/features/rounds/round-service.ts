@@ -1,5 +1,6 @@
 import { getCaptureTime } from '@plant-safety/domain/records/action-context';
 import type { ResultInput, Round, RoundSubmission, Trend } from '@plant-safety/domain/rounds/round-schema';
+import { getLatestResults, isAmendment } from '@plant-safety/domain/rounds/round-status';
 import * as transitions from '@plant-safety/domain/rounds/round-transitions';
 import type { RequestContext } from '../../database/transaction-context';
 import { getEquipment } from '../equipment/equipment-repository';
@@ -19,7 +20,8 @@ export async function recordResult(context: RequestContext, roundId: string, inp
   const round = transitions.appendResult(previousRound, result);
   await insertResult(transaction, result);
   await updateRoundProgress(transaction, round);
-  if (result.abnormal) await notifyAbnormalResult(context, round, result);
+  const earlierResult = getLatestResults(previousRound).get(checkpoint.id);
+  if (result.abnormal && !isAmendment(result, earlierResult)) await notifyAbnormalResult(context, round, result);
   return round;
 }
 

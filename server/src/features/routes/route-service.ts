@@ -13,6 +13,7 @@ import type { RequestContext } from '../../database/transaction-context';
 import { rescheduleRounds } from '../rounds/round-scheduler';
 import { assertActiveUsers } from '../users/user-service';
 import type { WorkTransfer } from '../users/work-transfer';
+import { resolveParameterLimits } from './route-parameter-service';
 import {
   getEquipmentTags,
   getRouteForUpdate,
@@ -30,9 +31,10 @@ async function createCheckpoints({ transaction }: RequestContext, inputs: Checkp
     transaction,
     inputs.flatMap(({ equipmentId }) => equipmentId ?? []),
   );
-  return inputs.map((input) =>
+  const checkpoints = inputs.map((input) =>
     transitions.createCheckpoint({ ...input, id: input.id ?? randomUUID() }, tagsById.get(input.equipmentId ?? '')),
   );
+  return resolveParameterLimits(transaction, checkpoints);
 }
 
 export async function createRoute(context: RequestContext, input: RouteInput): Promise<Route> {

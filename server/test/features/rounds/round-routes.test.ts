@@ -106,6 +106,13 @@ describe('alerts', () => {
     expect(await listNotificationTitles(plant.admin, round.id)).toEqual(['Abnormal result on Reactor round']);
   });
 
+  test('adding a note to an abnormal result sends no second notification', async () => {
+    await recordResult(plant.worker, round, temperature, 120);
+    await recordResult(plant.worker, round, temperature, 120, { note: 'Still rising' });
+
+    expect(await listNotificationTitles(plant.admin, round.id)).toHaveLength(1);
+  });
+
   test('an abnormal result of a cancelled round notifies the supervisor', async () => {
     await plant.admin.patch(`/routes/${route.id}`, { paused: true });
     await recordResult(plant.worker, round, temperature, 120);
