@@ -1,5 +1,72 @@
 import type { ErrorMessages, MessageTree } from '../message-types';
 
-export const exportMessages = {} satisfies MessageTree;
+export const exportMessages = {
+  yes: ['Yes', '是'],
+  no: ['No', '否'],
+  ledgers: {
+    permits: ['Work permits', '作业票台账'],
+    hazards: ['Hazards', '隐患治理台账'],
+    results: ['Inspection results', '巡检记录'],
+    'work-orders': ['Work orders', '维修台账'],
+    'training-records': ['Training records', '培训记录'],
+    'risk-points': ['Risk register', '风险管控清单'],
+    equipment: ['Equipment', '设备台账'],
+  },
+  fields: {
+    approvedBy: ['Approved by', '批准人'],
+    checkpoint: ['Checkpoint', '检查点'],
+    clause: ['AQ 3067 clause', 'AQ 3067 条款'],
+    closedAt: ['Closed', '关闭时间'],
+    completedAt: ['Completed', '完工时间'],
+    corrected: ['Corrected later', '已被更正'],
+    createdAt: ['Created', '创建时间'],
+    dueAt: ['Due', '完成期限'],
+    emergencyPlan: ['Emergency plan', '应急预案'],
+    failedGasTestCount: ['Failed gas tests', '气体分析不合格次数'],
+    fixedAt: ['Fixed', '整改完成时间'],
+    fixNote: ['Work done', '整改情况'],
+    flammablePct: ['Flammable gas (% vol)', '可燃气体（体积 %）'],
+    hazardAssignee: ['Assigned to', '整改责任人'],
+    inspector: ['Inspector', '巡检人'],
+    job: ['Job', '作业内容'],
+    labourHours: ['Labour hours', '工时'],
+    location: ['Location', '作业地点'],
+    number: ['Number', '编号'],
+    parts: ['Parts', '备件'],
+    permitType: ['Type of work', '作业类型'],
+    personName: ['Name', '姓名'],
+    rectificationFunds: ['Rectification funds', '资金保障'],
+    rectificationMeasures: ['Rectification measures', '治理措施'],
+    reportedAt: ['Reported', '上报时间'],
+    reporter: ['Reported by', '上报人'],
+    result: ['Result', '结果'],
+    riskLevel: ['Risk level', '风险等级'],
+    riskScore: ['Risk score', '风险值'],
+    scanned: ['Scanned', '已扫码'],
+    score: ['Score', '成绩'],
+    skipReason: ['Why not checked', '未检查原因'],
+    startedAt: ['Work started', '开工时间'],
+    state: ['Status', '状态'],
+    time: ['Time', '时间'],
+    validFrom: ['Valid from', '有效期自'],
+    validUntil: ['Valid until', '有效期至'],
+    verifier: ['Verified by', '验收人'],
+    workers: ['Workers', '作业人'],
+    workOrderAssignee: ['Assigned to', '维修人员'],
+  },
+} satisfies MessageTree;
 
-export const exportErrors: ErrorMessages = {};
+export const exportErrors: ErrorMessages = {
+  too_many_labels: [
+    'One file holds at most 3,000 labels. Print them by route.',
+    '单个文件最多包含 3,000 个标签，请按路线分别打印。',
+  ],
+  too_many_ledger_rows: [
+    'One file holds at most 300,000 rows. Choose a shorter period or one area.',
+    '单个文件最多包含 300,000 行，请缩短时间范围或只选一个区域。',
+  ],
+  too_many_permits: [
+    'One PDF holds at most 500 permits. Choose a shorter period, one type or one area.',
+    '单个 PDF 最多包含 500 张作业票，请缩短时间范围，或只选一种类型、一个区域。',
+  ],
+};

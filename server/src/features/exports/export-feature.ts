@@ -1,3 +1,4 @@
 import type { Feature } from '../feature-types';
+import { registerExportRoutes } from './export-routes';
 
-export const exportFeature: Feature = { registerRoutes: () => undefined };
+export const exportFeature: Feature = { registerRoutes: registerExportRoutes };

@@ -1,0 +1,122 @@
+import type { LedgerResource } from '@plant-safety/domain/exports/export-schema';
+import type { Permit } from '@plant-safety/domain/permits/permit-schema';
+import type { Page } from '@plant-safety/domain/records/list-schemas';
+import { resultSchema, type Result } from '@plant-safety/domain/rounds/round-schema';
+import { sql, type RawBuilder } from 'kysely';
+import { selectPage } from '../../database/pagination';
+import type { Tables, Transaction } from '../../database/tables';
+import { getPermit } from '../permits/permit-repository';
+import type { ResolvedFilter } from './export-filter';
+
+export interface BatchFilter extends ResolvedFilter {
+  limit: number;
+  cursor?: string;
+}
+
+export interface ResultRow extends Result {
+  routeName: string;
+  areaId: string;
+  /** A later result of the same round and checkpoint replaces this one. */
+  isCorrected: boolean;
+}
+
+interface LedgerSource {
+  table: keyof Tables;
+  /** The column that the period applies to. */
+  timeColumn: string;
+  isArchivable?: boolean;
+  /** For a table without an `area_id` column. */
+  matchArea?(areaId: string): RawBuilder<unknown>;
+}
+
+const LEDGER_SOURCES: Record<LedgerResource, LedgerSource> = {
+  equipment: { table: 'equipment', timeColumn: 'createdAt', isArchivable: true },
+  'risk-points': { table: 'riskPoints', timeColumn: 'createdAt', isArchivable: true },
+  hazards: { table: 'hazards', timeColumn: 'createdAt' },
+  permits: { table: 'permits', timeColumn: 'startAt' },
+  'work-orders': { table: 'workOrders', timeColumn: 'createdAt' },
+  results: {
+    table: 'results',
+    timeColumn: 'at',
+    matchArea: (areaId) => sql`(select area_id from rounds where rounds.id = round_id) = ${areaId}`,
+  },
+  'training-records': {
+    table: 'trainingRecords',
+    timeColumn: 'at',
+    // A user without areas belongs to all of them.
+    matchArea: (areaId) => sql`(
+      select coalesce(bool_or(area_id = ${areaId}), true) from user_areas where user_id = training_records.user_id
+    )`,
+  },
+};
+
+function matchFilter(resource: LedgerResource, { from, to, areaId, type }: ResolvedFilter): RawBuilder<boolean> {
+  const { timeColumn, isArchivable, matchArea } = LEDGER_SOURCES[resource];
+  const conditions = [isArchivable ? sql`archived_at is null` : sql`true`];
+  if (from) conditions.push(sql`${sql.ref(timeColumn)} >= ${from}`);
+  if (to) conditions.push(sql`${sql.ref(timeColumn)} <= ${to}`);
+  if (areaId) conditions.push(matchArea?.(areaId) ?? sql`area_id = ${areaId}`);
+  if (type) conditions.push(sql`type = ${type}`);
+  return sql`${sql.join(conditions, sql` and `)}`;
+}
+
+/** Stops counting at `maxRowCount` + 1, so that years of history are refused quickly. */
+export async function countLedgerRows(
+  transaction: Transaction,
+  resource: LedgerResource,
+  filter: ResolvedFilter,
+  maxRowCount: number,
+): Promise<number> {
+  const table = sql.table(LEDGER_SOURCES[resource].table);
+  const matchingRows = sql`(select from ${table} where ${matchFilter(resource, filter)} limit ${maxRowCount + 1})`;
+  const { rowCount } = await transaction
+    .selectFrom(matchingRows.as('matchingRows'))
+    .select(sql<number>`count(*)`.as('rowCount'))
+    .executeTakeFirstOrThrow();
+  return rowCount;
+}
+
+export async function listPermitBatch(
+  transaction: Transaction,
+  { limit, cursor, ...filter }: BatchFilter,
+): Promise<Page<Permit>> {
+  const query = transaction.selectFrom('permits').select(['id', 'startAt']).where(matchFilter('permits', filter));
+  const { items, nextCursor } = await selectPage(
+    query,
+    { limit, cursor },
+    { timeColumn: 'startAt', searchExpressions: [] },
+  );
+  const permits: Permit[] = [];
+  for (const { id } of items) permits.push(await getPermit(transaction, id));
+  return { items: permits, nextCursor };
+}
+
+const isCorrectedColumn = sql<boolean>`exists (
+  select from results as later
+  where later.round_id = results.round_id and later.checkpoint_id = results.checkpoint_id
+    and (later.at > results.at or later.at = results.at and later.receipt_index > results.receipt_index)
+)`.as('isCorrected');
+
+export function listResultBatch(
+  transaction: Transaction,
+  { limit, cursor, ...filter }: BatchFilter,
+): Promise<Page<ResultRow>> {
+  const query = transaction
+    .selectFrom('results')
+    .select(resultSchema.keyof().options)
+    .select([
+      sql<string>`(select route_name from rounds where rounds.id = round_id)`.as('routeName'),
+      sql<string>`(select area_id from rounds where rounds.id = round_id)`.as('areaId'),
+      isCorrectedColumn,
+    ])
+    .where(matchFilter('results', filter));
+  return selectPage(query, { limit, cursor }, { timeColumn: 'at', searchExpressions: [] });
+}
+
+export function listTrainingRecordBatch(
+  transaction: Transaction,
+  { limit, cursor, ...filter }: BatchFilter,
+): Promise<Page<Tables['trainingRecords']>> {
+  const query = transaction.selectFrom('trainingRecords').selectAll().where(matchFilter('training-records', filter));
+  return selectPage(query, { limit, cursor }, { timeColumn: 'at', searchExpressions: [] });
+}
