@@ -12,6 +12,8 @@ const RETEST_INTERVAL_MS = 2 * HOUR_MS;
 /** `toxic` stands for any one toxic gas. */
 type RequiredGas = Gas | 'toxic';
 
+export type GasTestScope = Pick<Permit, 'type' | 'gasTests'>;
+
 export type GasBlocker =
   | { code: 'gas_test_missing' }
   | { code: 'gas_test_failed'; samplePoint: string | null; failedReadings: GasReading[] }
@@ -27,7 +29,7 @@ export function listLatestGasTests(tests: readonly GasTest[]): GasTest[] {
   return [...new Map(tests.map((test) => [test.samplePoint, test])).values()];
 }
 
-export function isPassingGasTest(permit: Permit, input: GasTestInput): boolean {
+export function isPassingGasTest(permit: GasTestScope, input: GasTestInput): boolean {
   return listFailedReadings(input, getStrictestLelClass([...permit.gasTests, input])).length === 0;
 }
 
@@ -38,15 +40,15 @@ export function listCurrentFailedReadings({ gasTests }: Permit): GasReading[] {
 }
 
 /** A test must cover the gases of the permit's type, and each gas that failed at its sample point. */
-function listMissingGases({ type, gasTests }: Permit, test: GasTest): RequiredGas[] {
+export function listMissingGases({ type, gasTests }: GasTestScope, test: GasTestInput): RequiredGas[] {
   const lelClass = getStrictestLelClass(gasTests);
   const typeGases: RequiredGas[] = type === 'confined_space' ? ['oxygen', 'toxic'] : [];
   const failedGases = gasTests
-    .filter(({ samplePoint }) => samplePoint === test.samplePoint)
+    .filter(({ samplePoint }) => samplePoint === (test.samplePoint ?? null))
     .flatMap((pointTest) => listFailedReadings(pointTest, lelClass))
     .map(({ gas }) => gas);
   const coveredGases: RequiredGas[] = listGasReadings(test, lelClass).map(({ gas }) => gas);
-  if (test.toxicReadings.length > 0) coveredGases.push('toxic');
+  if (test.toxicReadings?.length) coveredGases.push('toxic');
   return [...new Set([...typeGases, ...failedGases])].filter((gas) => !coveredGases.includes(gas));
 }
 

@@ -80,7 +80,7 @@ export function listUncoveredRoles(
 
 /** The rules about people that a draft may violate and a submitted permit may not. */
 export function listSubmissionErrors(
-  permit: ApprovalScope & Pick<Permit, 'approverIds' | 'attendantId' | 'workers'>,
+  permit: ApprovalScope & Pick<Permit, 'approverIds' | 'attendantId'> & { workers: { userId?: string | null }[] },
   directory: PlantDirectory,
 ): SubmissionError[] {
   const errors: SubmissionError[] = [];

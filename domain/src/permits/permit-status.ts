@@ -37,6 +37,11 @@ export function listUndecidedApproverIds({ approverIds, approvals }: Permit): st
   return approverIds.filter((approverId) => !approvals.some(({ userId }) => userId === approverId));
 }
 
+/** The members at the work site: requester, attendant and workers. */
+export function listCrewIds({ requesterId, attendantId, workers }: Permit): (string | null)[] {
+  return [requesterId, attendantId, ...workers.map(({ userId }) => userId)];
+}
+
 /** Identifies a member by id and a contractor by name. */
 export function getWorkerKey(worker: { name: string; userId?: string | null }): string {
   return worker.userId ?? worker.name;

@@ -26,6 +26,7 @@ export const permitFormMessages = {
   approvers: ['Approvers', '审批人'],
   suggested: ['Suggested', '已按级别推荐'],
   requiredRoles: ['Needs approval from: {{roles}}', '须经审批：{{roles}}'],
+  unfilledRoles: ['Unfilled, because nobody else holds it: {{roles}}', '因无其他人担任而空缺：{{roles}}'],
   measuresHint: [
     'Check what is already in place. The rest can wait until the start.',
     '请确认已落实的措施，其余可在开始作业前确认。',

@@ -47,6 +47,7 @@ create table permits (
 );
 create index on permits (plant_id, created_at, id);
 create index on permits (plant_id, closed_at);
+create index on permits (plant_id, start_at, id);
 create index on permits (area_id, created_at, id);
 create index on permits (equipment_id, created_at, id) where equipment_id is not null;
 create index on permits (work_order_id) where work_order_id is not null;

@@ -1,7 +1,8 @@
 import { isRetestPromptDue } from '@plant-safety/domain/permits/gas-test-status';
+import { listCrewIds } from '@plant-safety/domain/permits/permit-status';
 import { expirePermit } from '@plant-safety/domain/permits/permit-transitions';
 import type { PlantContext } from '../../database/transaction-context';
-import { listCrewIds, notifyAboutPermit, notifyIfOccupied } from './permit-notifications';
+import { notifyAboutPermit, notifyIfOccupied } from './permit-notifications';
 import {
   listActiveConfinedSpacesForUpdate,
   listPermitsToExpireForUpdate,

@@ -1,6 +1,6 @@
 import { listJointPermits, type PermitGroup } from '@plant-safety/domain/permits/permit-group';
 import type { Permit } from '@plant-safety/domain/permits/permit-schema';
-import { listOccupants } from '@plant-safety/domain/permits/permit-status';
+import { listCrewIds, listOccupants } from '@plant-safety/domain/permits/permit-status';
 import type { permitMessages } from '@plant-safety/locales/features/permits';
 import type { PlantContext } from '../../database/transaction-context';
 import { listAreaSupervisorIds, notifyUsers } from '../notifications/notification-service';
@@ -24,11 +24,6 @@ export function notifyAboutPermit(
       body: `${permit.number} · ${t(`permits.types.${permit.type}`)} · ${permit.description}`,
     }),
   });
-}
-
-/** The members at the work site: requester, attendant and workers. */
-export function listCrewIds({ requesterId, attendantId, workers }: Permit): (string | null)[] {
-  return [requesterId, attendantId, ...workers.map(({ userId }) => userId)];
 }
 
 /** A draft concerns only its requester. */

@@ -40,7 +40,7 @@ const gasTestColumns = sql`id, tester_id, sample_point, flammable_pct, lel_class
 const approverIds: RawBuilder<string[]> =
   sql`array(select user_id from permit_approvers where permit_id = permits.id order by row_index)`;
 
-function selectPermits(transaction: Transaction): SelectQueryBuilder<Tables, 'permits', Permit> {
+export function selectPermits(transaction: Transaction): SelectQueryBuilder<Tables, 'permits', Permit> {
   return transaction
     .selectFrom('permits')
     .selectAll()

@@ -11,7 +11,7 @@ import type {
 import * as measures from '@plant-safety/domain/permits/permit-measures';
 import * as observations from '@plant-safety/domain/permits/permit-observations';
 import type { Permit } from '@plant-safety/domain/permits/permit-schema';
-import { getEffectiveState } from '@plant-safety/domain/permits/permit-status';
+import { getEffectiveState, listCrewIds } from '@plant-safety/domain/permits/permit-status';
 import * as transitions from '@plant-safety/domain/permits/permit-transitions';
 import type { StartFacts } from '@plant-safety/domain/permits/start-blockers';
 import type { ReasonInput } from '@plant-safety/domain/records/field-schemas';
@@ -20,13 +20,7 @@ import type { RequestContext } from '../../database/transaction-context';
 import { listHolderCertificates } from '../certificates/certificate-repository';
 import { getPlant } from '../plants/plant-repository';
 import { updatePermitGroup } from './permit-group-writes';
-import {
-  listCrewIds,
-  listParticipantIds,
-  notifyAboutPermit,
-  notifyIfOccupied,
-  notifyStopWork,
-} from './permit-notifications';
+import { listParticipantIds, notifyAboutPermit, notifyIfOccupied, notifyStopWork } from './permit-notifications';
 import { listClosedWorkOrderIdsForUpdate } from './permit-repository';
 
 async function loadDecisionContext(context: RequestContext): Promise<decisions.DecisionContext> {

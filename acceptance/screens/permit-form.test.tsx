@@ -1,0 +1,70 @@
+import { createActivePermit, createDraftPermit } from '@plant-safety/server/test/features/permits/permit-fixtures';
+import { screen } from '@testing-library/react-native';
+import { enterText, pressControl } from '../support/app-actions';
+import { killApp, launchApp, setUpServer } from '../support/app-launcher';
+
+const server = setUpServer();
+let plant;
+beforeEach(async () => {
+  plant = await server.createPlant();
+});
+
+async function enterLiftingWork() {
+  const phone = await launchApp(server, { user: plant.worker, url: '/permits/new' });
+  await pressControl('Lifting', 'radio');
+  await enterText('Weight of the load', '40');
+  await enterText('What is the job?', 'Lift the motor');
+  await enterText('Exact location', 'Top deck');
+  return phone;
+}
+
+test('a draft is saved without an attendant', async () => {
+  await enterLiftingWork();
+  await pressControl('Save draft');
+
+  expect(await screen.findByText('Lifting · Grade 2')).toBeVisible();
+});
+
+test('the people step asks for an attendant', async () => {
+  await enterLiftingWork();
+  await pressControl('Next');
+  await screen.findByText('Who does the work');
+  await pressControl('Next');
+
+  expect(await screen.findByText('Choose an attendant.')).toBeVisible();
+});
+
+test('a form that cannot be saved offline survives a restart', async () => {
+  const phone = await enterLiftingWork();
+  phone.setOnline(false);
+  await pressControl('Save draft');
+  await screen.findByText(/^This needs a connection/);
+  killApp();
+  await launchApp(server, { phone, url: '/permits/new' });
+
+  expect(await screen.findByDisplayValue('Lift the motor')).toBeVisible();
+});
+
+test('an edit changes both drafts of a pair', async () => {
+  const { linkedPermitId } = await createDraftPermit(plant, { insideVessel: true });
+  await launchApp(server, { user: plant.worker, url: `/permits/${linkedPermitId}/edit` });
+  await enterText('Exact location', 'Top manway');
+  await pressControl('Save draft');
+  await screen.findByText('Draft saved');
+
+  expect((await plant.admin.get('/permits')).items.map(({ location }) => location)).toEqual([
+    'Top manway',
+    'Top manway',
+  ]);
+});
+
+test('a copy has no checks, tests or approvals', async () => {
+  const { id, description } = await createActivePermit(plant);
+  await launchApp(server, { user: plant.worker, url: `/permits/${id}/copy` });
+  await pressControl('Save draft');
+  await screen.findByText('10 safety measures to check');
+
+  expect((await plant.admin.get('/permits?state=draft')).items).toMatchObject([
+    { description, gasTests: [], approvals: [] },
+  ]);
+});

@@ -1,0 +1,1 @@
+export { PermitListScreen as default } from '../../../features/permits/permit-list-screen';

@@ -1,0 +1,111 @@
+import type { EntryInput } from '@plant-safety/domain/permits/permit-inputs';
+import type { Permit } from '@plant-safety/domain/permits/permit-schema';
+import { getEffectiveState, getWorkerKey, listOccupants } from '@plant-safety/domain/permits/permit-status';
+import { nameSchema } from '@plant-safety/domain/records/field-schemas';
+import { compareInstants, type Instant } from '@plant-safety/domain/time/instant';
+import LogIn from 'lucide-react-native/icons/log-in';
+import LogOut from 'lucide-react-native/icons/log-out';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useState, type ReactElement } from 'react';
+import { useTranslate } from '../../../session/use-account';
+import { useSession } from '../../../session/use-session';
+import { useTimeFormatter } from '../../../session/use-time-formatter';
+import { Avatar } from '../../../ui/avatar';
+import { Button } from '../../../ui/button';
+import { Card, ListCard } from '../../../ui/card';
+import { playHaptic } from '../../../ui/haptics';
+import { Icon, IconTile } from '../../../ui/icon';
+import { Row } from '../../../ui/layout';
+import { ListRow } from '../../../ui/list-row';
+import { Section, TextLink } from '../../../ui/section';
+import { Text } from '../../../ui/text';
+import { permitCommands } from '../permit-commands';
+import { TextEntrySheet } from '../text-entry-sheet';
+
+const COLLAPSED_ROW_COUNT = 4;
+
+/** Who is inside a confined space. An exit can be logged in every state, and an entry during active work. */
+export function EntryLog({ permit, now }: { permit: Permit; now: Instant }): ReactElement {
+  const t = useTranslate();
+  const { queueCommand } = useSession();
+  const { formatShortDateTime } = useTimeFormatter();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const isActive = getEffectiveState(permit, now) === 'active';
+  const occupants = listOccupants(permit);
+  const entrantsByKey = new Map(
+    (isActive ? [...permit.workers, ...permit.entries] : occupants).map((entrant) => [getWorkerKey(entrant), entrant]),
+  );
+  const entries = [...permit.entries].sort((first, second) => compareInstants(first.at, second.at)).reverse();
+  const visibleEntries = isExpanded ? entries : entries.slice(0, COLLAPSED_ROW_COUNT);
+
+  async function logEntry(input: EntryInput): Promise<void> {
+    await queueCommand(permitCommands.recordEntry, permit.id, input);
+    playHaptic('success');
+  }
+
+  return (
+    <Section title={t('permits.entries.title')} detail={t('permits.entries.insideCount', { total: occupants.length })}>
+      <ListCard>
+        {[...entrantsByKey].map(([key, { name, userId }]) => {
+          const occupant = occupants.find((entry) => getWorkerKey(entry) === key);
+          const direction = occupant ? 'out' : 'in';
+          return (
+            <ListRow
+              key={key}
+              title={name}
+              subtitle={
+                occupant
+                  ? t('permits.entries.insideSince', { time: formatShortDateTime(occupant.at) })
+                  : t('permits.entries.outside')
+              }
+              leading={<Avatar name={name} />}
+              trailing={
+                <Button
+                  compact
+                  variant={occupant ? 'primary' : 'tinted'}
+                  label={t(`permits.entries.actions.${direction}`)}
+                  onPress={() => logEntry({ name, userId, direction })}
+                />
+              }
+            />
+          );
+        })}
+        {isActive && (
+          <ListRow
+            title={t('permits.entries.addPerson')}
+            titleColor="brand"
+            leading={<IconTile icon={UserPlus} size={36} />}
+            hasChevron={false}
+            onPress={() => setIsSheetOpen(true)}
+          />
+        )}
+      </ListCard>
+      {entries.length > 0 && (
+        <Card>
+          {visibleEntries.map(({ id, name, direction, at }) => (
+            <Row key={id}>
+              <Icon icon={direction === 'in' ? LogIn : LogOut} size={16} />
+              <Text fill variant="secondary" color="text">
+                {t(`permits.entries.events.${direction}`, { name })}
+              </Text>
+              <Text variant="secondary">{formatShortDateTime(at)}</Text>
+            </Row>
+          ))}
+          {visibleEntries.length < entries.length && (
+            <TextLink label={t('common.seeAll')} onPress={() => setIsExpanded(true)} />
+          )}
+        </Card>
+      )}
+      {isSheetOpen && (
+        <TextEntrySheet
+          title={t('permits.entries.addPerson')}
+          label={t('permits.form.contractorName')}
+          schema={nameSchema}
+          onSubmit={(name) => logEntry({ name, direction: 'in' })}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,232 @@
+import { parseDecimal } from '@plant-safety/domain/numbers/decimal-text';
+import {
+  getGasLimits,
+  getStrictestLelClass,
+  isWithinLimits,
+  type GasLimits,
+} from '@plant-safety/domain/permits/gas-limits';
+import {
+  LEL_CLASSES,
+  TOXIC_GASES,
+  type Gas,
+  type LelClass,
+  type ToxicGas,
+} from '@plant-safety/domain/permits/gas-test-schema';
+import type { GasTestScope } from '@plant-safety/domain/permits/gas-test-status';
+import { addDuration, MINUTE_MS } from '@plant-safety/domain/time/instant';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
+import { useAccount, useTranslate } from '../../../session/use-account';
+import { useSession } from '../../../session/use-session';
+import { useTimeFormatter } from '../../../session/use-time-formatter';
+import { Button } from '../../../ui/button';
+import { ListCard } from '../../../ui/card';
+import { Chip, ChipBar } from '../../../ui/chips';
+import { FieldError, FieldFrame, type FieldBinding } from '../../../ui/forms/field-frame';
+import { NumberField, TextField } from '../../../ui/forms/text-field';
+import { getSchemaMessages, type FieldMessages } from '../../../ui/forms/validation-messages';
+import { Row } from '../../../ui/layout';
+import { CheckRow } from '../../../ui/list-row';
+import { PickerSheet } from '../../../ui/sheets/picker-sheet';
+import {
+  createGasTestFormSchema,
+  hasFullAnalysis,
+  listSamplePoints,
+  toGasTestInput,
+  type GasTestValues,
+} from './gas-test-values';
+
+const SAMPLE_AGES_MINUTES = [0, 5, 10, 20];
+
+interface ReadingFieldProps extends FieldBinding<string> {
+  gas: Gas;
+  /** Null while the flammable limit is unknown. */
+  limits: GasLimits | null;
+}
+
+function ReadingField({ gas, limits, ...binding }: ReadingFieldProps): ReactElement {
+  const t = useTranslate();
+  const value = parseDecimal(binding.value);
+  const isOutsideLimits = limits !== null && value !== null && !isWithinLimits(value, limits);
+  return (
+    <NumberField
+      {...binding}
+      label={t(`permits.gases.${gas}`)}
+      hint={limits ? t(limits.min > 0 ? 'permits.gasTest.range' : 'permits.gasTest.maximum', { ...limits }) : undefined}
+      unit={limits?.unit === 'ppm' ? limits.unit : t('permits.gasTest.volumeUnit')}
+      error={binding.error ?? (isOutsideLimits ? t('permits.gasTest.outsideLimit') : undefined)}
+    />
+  );
+}
+
+interface PartProps {
+  values: GasTestValues;
+  errors: FieldMessages;
+  onChange(changedValues: Partial<GasTestValues>): void;
+}
+
+function SamplePointField({
+  points,
+  values,
+  errors,
+  onChange,
+}: PartProps & { points: (string | null)[] }): ReactElement {
+  const t = useTranslate();
+  const { samplePoint, isNewPoint } = values;
+  return (
+    <>
+      <FieldFrame label={t('permits.gasTest.samplePoint')} error={isNewPoint ? undefined : errors.samplePoint}>
+        <Row wrap style={{ rowGap: 0 }}>
+          {points.map((point) => (
+            <Chip
+              key={point ?? ''}
+              label={point ?? t('permits.gasTest.defaultPoint')}
+              isSelected={!isNewPoint && point === samplePoint}
+              onPress={() => onChange({ samplePoint: point, isNewPoint: false })}
+            />
+          ))}
+          <Chip
+            label={t('permits.gasTest.newPoint')}
+            isSelected={isNewPoint}
+            onPress={() => onChange({ samplePoint: '', isNewPoint: true })}
+          />
+        </Row>
+      </FieldFrame>
+      {isNewPoint && (
+        <TextField
+          label={t('permits.gasTest.pointName')}
+          value={samplePoint ?? ''}
+          error={errors.samplePoint}
+          onChange={(name) => onChange({ samplePoint: name })}
+        />
+      )}
+    </>
+  );
+}
+
+function ToxicReadingFields({
+  lelClass,
+  values: { toxicReadings },
+  errors,
+  onChange,
+}: PartProps & { lelClass: LelClass }): ReactElement {
+  const t = useTranslate();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  // The input omits empty readings, so an error's index refers to this list.
+  const typedReadings = toxicReadings.filter(({ ppm }) => ppm.trim() !== '');
+  const unlistedGases = TOXIC_GASES.filter((gas) => !toxicReadings.some((reading) => reading.gas === gas));
+
+  function setReading(gas: ToxicGas, ppm: string): void {
+    onChange({ toxicReadings: toxicReadings.map((reading) => (reading.gas === gas ? { gas, ppm } : reading)) });
+  }
+
+  function addGas(gas: ToxicGas): void {
+    onChange({ toxicReadings: [...toxicReadings, { gas, ppm: '' }] });
+    setIsPickerOpen(false);
+  }
+
+  return (
+    <>
+      {toxicReadings.map((reading) => (
+        <ReadingField
+          key={reading.gas}
+          gas={reading.gas}
+          limits={getGasLimits(reading.gas, lelClass)}
+          value={reading.ppm}
+          error={errors[`toxicReadings[${typedReadings.indexOf(reading)}].ppm`]}
+          onChange={(ppm) => setReading(reading.gas, ppm)}
+        />
+      ))}
+      <FieldError error={errors.toxicReadings} />
+      <Button
+        compact
+        variant="tinted"
+        icon={Plus}
+        label={t('permits.gasTest.addToxicGas')}
+        onPress={() => setIsPickerOpen(true)}
+      />
+      {isPickerOpen && (
+        <PickerSheet
+          title={t('permits.gases.toxic')}
+          options={unlistedGases.map((gas) => ({ value: gas, label: t(`permits.gases.${gas}`) }))}
+          selectedValues={[]}
+          onSelect={addGas}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+interface GasTestFieldsProps {
+  /** The permits that the test is recorded on. */
+  scopes: GasTestScope[];
+  value: GasTestValues;
+  showsErrors: boolean;
+  onChange(value: GasTestValues): void;
+}
+
+export function GasTestFields({ scopes, value: values, showsErrors, onChange }: GasTestFieldsProps): ReactElement {
+  const t = useTranslate();
+  const language = useAccount((account) => account.language);
+  const { clock } = useSession();
+  const { now, formatAge } = useTimeFormatter();
+  const errors = showsErrors
+    ? getSchemaMessages(createGasTestFormSchema(scopes), toGasTestInput(values, now), language)
+    : {};
+  const lelClass = getStrictestLelClass([
+    ...scopes.flatMap(({ gasTests }) => gasTests),
+    { lelClass: values.lelClass ?? 'below_4' },
+  ]);
+  const changeValues = (changedValues: Partial<GasTestValues>): void => onChange({ ...values, ...changedValues });
+  const partProps = { values, errors, onChange: changeValues };
+
+  return (
+    <>
+      <SamplePointField points={listSamplePoints(scopes)} {...partProps} />
+      <FieldFrame label={t('permits.gasTest.lelClass')} error={errors.lelClass}>
+        <ListCard>
+          {LEL_CLASSES.map((option) => (
+            <CheckRow
+              key={option}
+              role="radio"
+              title={t(`permits.gasTest.lelClasses.${option}`)}
+              subtitle={t(`permits.gasTest.lelExamples.${option}`)}
+              value={values.lelClass === option}
+              onChange={() => changeValues({ lelClass: option })}
+            />
+          ))}
+        </ListCard>
+      </FieldFrame>
+      <ReadingField
+        gas="flammable"
+        limits={values.lelClass && getGasLimits('flammable', lelClass)}
+        value={values.flammablePct}
+        error={errors.flammablePct}
+        onChange={(flammablePct) => changeValues({ flammablePct, enteredAt: clock.getTime() })}
+      />
+      {hasFullAnalysis(scopes) && (
+        <>
+          <ReadingField
+            gas="oxygen"
+            limits={getGasLimits('oxygen', lelClass)}
+            value={values.oxygenPct}
+            error={errors.oxygenPct}
+            onChange={(oxygenPct) => changeValues({ oxygenPct })}
+          />
+          <ToxicReadingFields lelClass={lelClass} {...partProps} />
+        </>
+      )}
+      <FieldFrame label={t('permits.gasTest.sampleAge')}>
+        <ChipBar
+          options={SAMPLE_AGES_MINUTES.map((minutes) => ({
+            value: minutes,
+            label: formatAge(addDuration(now, -minutes * MINUTE_MS)),
+          }))}
+          value={values.sampleAgeMinutes}
+          onChange={(sampleAgeMinutes) => changeValues({ sampleAgeMinutes })}
+        />
+      </FieldFrame>
+    </>
+  );
+}
