@@ -15,6 +15,8 @@ import { assessRisk, requiresControl, RISK_LEVELS, RISK_RATINGS, type RiskCell }
 const MAX_MEASURE_LENGTH = 500;
 const MAX_MEASURE_COUNT = 50;
 
+export const measureSchema = createTextSchema(MAX_MEASURE_LENGTH).min(1);
+
 export const riskPointSchema = z.object({
   id: idSchema,
   plantId: idSchema,
@@ -24,7 +26,7 @@ export const riskPointSchema = z.object({
   severity: z.literal(RISK_RATINGS),
   score: z.int(),
   level: z.enum(RISK_LEVELS),
-  measures: z.array(createTextSchema(MAX_MEASURE_LENGTH).min(1)).max(MAX_MEASURE_COUNT),
+  measures: z.array(measureSchema).max(MAX_MEASURE_COUNT),
   equipmentIds: idListSchema,
   /** Defaults to the creator. */
   ownerId: idSchema,

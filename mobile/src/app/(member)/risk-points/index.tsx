@@ -1,0 +1,1 @@
+export { RiskRegisterScreen as default } from '../../../features/risk-points/risk-register-screen';

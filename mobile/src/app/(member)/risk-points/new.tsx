@@ -1,0 +1,1 @@
+export { RiskPointFormScreen as default } from '../../../features/risk-points/risk-point-form-screen';

@@ -1,0 +1,74 @@
+import { isHazardOpen } from '@plant-safety/domain/hazards/hazard-status';
+import type { Result } from '@plant-safety/domain/rounds/round-schema';
+import { compareInstants } from '@plant-safety/domain/time/instant';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactElement } from 'react';
+import { useTranslate } from '../../session/use-account';
+import { useLinkedRecords, useOnlineList, type OnlineList } from '../../session/use-online-query';
+import { useStoredRecords } from '../../session/use-records';
+import { Card, ListCard } from '../../ui/card';
+import { openRecord } from '../../ui/navigation';
+import { Notice } from '../../ui/notice';
+import { OnlineListCard } from '../../ui/records/online-list-card';
+import { RECORD_ICONS } from '../../ui/records/record-icons';
+import { Section } from '../../ui/section';
+import { LoadingSkeleton } from '../../ui/states/loading-skeleton';
+import { Text } from '../../ui/text';
+import { HazardLinkRow } from '../hazards/hazard-rows';
+import { ResultRow } from '../rounds/result-rows';
+
+/** The one-row loading, offline and empty states of a section. */
+function SectionPlaceholder({ list, emptyText }: { list: OnlineList<unknown>; emptyText: string }): ReactElement {
+  const t = useTranslate();
+  if (list.isLoading) return <LoadingSkeleton rowCount={1} />;
+  if (list.error)
+    return <Notice tone="neutral" icon={CloudOff} title={t('common.historyUnavailable')} onPress={list.reload} />;
+  return (
+    <Card>
+      <Text color="textSecondary">{emptyText}</Text>
+    </Card>
+  );
+}
+
+/** The newer of the server's last result and the stored ones, which include unsent results. */
+export function LastCheckSection({ riskPointId }: { riskPointId: string }): ReactElement {
+  const t = useTranslate();
+  const serverResults = useOnlineList<Result>('/results', { riskPointId, limit: 1 });
+  const storedResults = useStoredRecords('round').flatMap(({ results }) =>
+    results.filter((result) => result.riskPointId === riskPointId),
+  );
+  const lastResult = [...serverResults.items, ...storedResults]
+    .sort((first, second) => compareInstants(first.at, second.at))
+    .at(-1);
+  return (
+    <Section title={t('riskPoints.lastCheck')}>
+      {lastResult ? (
+        <ListCard>
+          <ResultRow result={lastResult} onPress={() => openRecord('round', lastResult.roundId)} />
+        </ListCard>
+      ) : (
+        <SectionPlaceholder list={serverResults} emptyText={t('riskPoints.neverChecked')} />
+      )}
+    </Section>
+  );
+}
+
+/** Open hazards first. */
+export function RiskHazardSection({ riskPointId }: { riskPointId: string }): ReactElement {
+  const t = useTranslate();
+  const hazards = useLinkedRecords('hazard', { riskPointId });
+  const items = [...hazards.items].sort((first, second) => Number(isHazardOpen(second)) - Number(isHazardOpen(first)));
+  return (
+    <Section title={t('hazards.title')}>
+      {items.length > 0 ? (
+        <OnlineListCard
+          list={{ ...hazards, items }}
+          renderRow={(hazard) => <HazardLinkRow hazard={hazard} />}
+          emptyIcon={RECORD_ICONS.hazard}
+        />
+      ) : (
+        <SectionPlaceholder list={hazards} emptyText={t('riskPoints.noHazards')} />
+      )}
+    </Section>
+  );
+}
