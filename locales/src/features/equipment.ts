@@ -26,6 +26,7 @@ export const equipmentMessages = {
     '工厂还没有设备，主管、安全员或管理员可以添加。',
   ],
   showCode: ['Show QR code', '显示二维码'],
+  nextInspection: ['next inspection {{date}}', '下次检验 {{date}}'],
   overview: ['Overview', '概览'],
   inspections: ['Inspections', '巡检记录'],
   openRecords: ['Open on this equipment', '该设备未完成事项'],

@@ -8,7 +8,6 @@ export const homeMessages = {
     evening: ['Evening, {{name}}', '晚上好，{{name}}'],
   },
   nextUp: ['Next up', '下一项'],
-  allDone: ['Nothing is waiting for you', '暂无待办事项'],
   counts: {
     rounds: ['Rounds due', '待巡检'],
     permits: ['Permits awaiting me', '待我审批作业票'],
@@ -18,7 +17,12 @@ export const homeMessages = {
     overdue: ['{{total}} overdue', '{{total}} 项逾期'],
   },
   hazardsNeedingMe: ['Hazards to assign or verify', '待指派或验收的隐患'],
-  openHazard: ['Open hazard', '查看隐患'],
+  open: {
+    permit: ['Review permit', '审批作业票'],
+    hazard: ['Open hazard', '查看隐患'],
+    work_order: ['Open work order', '查看工单'],
+    course: ['Open course', '开始学习'],
+  },
   setup: {
     title: ['Set up your plant', '完成工厂设置'],
     progress: ['{{done}} of {{total}}', '{{done}}/{{total}}'],

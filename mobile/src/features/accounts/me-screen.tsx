@@ -8,8 +8,10 @@ import { ChoiceField } from '../../ui/forms/choice-field';
 import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/screens/screen';
 import { spacing } from '../../ui/theme';
+import { MyCertificatesRow } from '../certificates/certificate-rows';
 import { OutboxRow } from '../outbox/outbox-row';
 import { PushStatusRow } from '../push/push-status-row';
+import { MyTrainingRecordRow } from '../training/training-rows';
 import { ProfileRow } from './profile-row';
 import { SignOutButton } from './sign-out-button';
 
@@ -30,6 +32,8 @@ export function MeScreen(): ReactElement {
         <ProfileRow />
       </ListCard>
       <ListCard>
+        <MyCertificatesRow />
+        <MyTrainingRecordRow />
         <OutboxRow />
       </ListCard>
       <ListCard>

@@ -8,6 +8,7 @@ import QrCodeIcon from 'lucide-react-native/icons/qr-code';
 import { useState, type ComponentType, type ReactElement } from 'react';
 import { useTranslate } from '../../session/use-account';
 import { useCurrentUser, useStoredRecord } from '../../session/use-records';
+import { useTimeFormatter } from '../../session/use-time-formatter';
 import { TagBadge } from '../../ui/badge';
 import { IconButton, type ButtonProps } from '../../ui/button';
 import { ChipBar } from '../../ui/chips';
@@ -19,9 +20,12 @@ import { RecordLoader } from '../../ui/records/record-loader';
 import { ActionFooter } from '../../ui/screens/action-footer';
 import { Screen } from '../../ui/screens/screen';
 import { Sheet } from '../../ui/sheets/sheet';
-import { Text } from '../../ui/text';
+import { joinFacts, Text } from '../../ui/text';
 import { openHazardForm } from '../hazards/hazard-navigation';
-import { EquipmentHazards, EquipmentInspections } from './equipment-history';
+import { useNextInspectionDate } from '../maintenance-plans/use-maintenance-plans';
+import { EquipmentMaintenance } from '../work-orders/equipment-maintenance';
+import { openWorkOrderForm } from '../work-orders/work-order-navigation';
+import { EquipmentHazards, EquipmentInspections, EquipmentPermits } from './equipment-history';
 import { EquipmentOverview } from './equipment-overview';
 import { EquipmentStatusBadge } from './equipment-rows';
 
@@ -29,12 +33,16 @@ const TABS: { labelKey: MessageKey; Content: ComponentType<{ equipment: Equipmen
   { labelKey: 'equipment.overview', Content: EquipmentOverview },
   { labelKey: 'equipment.inspections', Content: EquipmentInspections },
   { labelKey: 'hazards.title', Content: EquipmentHazards },
+  { labelKey: 'workOrders.title', Content: EquipmentMaintenance },
+  { labelKey: 'permits.title', Content: EquipmentPermits },
 ];
 
 function EquipmentDetail({ equipment }: { equipment: Equipment }): ReactElement {
   const t = useTranslate();
   const { id: equipmentId, areaId, tag, name, archivedAt } = equipment;
   const area = useStoredRecord('area', areaId);
+  const { formatDate } = useTimeFormatter();
+  const inspectionDate = useNextInspectionDate(equipmentId);
   const canEdit = canEditEquipment(useCurrentUser()) && archivedAt === null;
   const [tabIndex, setTabIndex] = useState(0);
   const [sheetName, setSheetName] = useState<'code' | 'archive' | null>(null);
@@ -42,6 +50,7 @@ function EquipmentDetail({ equipment }: { equipment: Equipment }): ReactElement 
   const Content = TABS[tabIndex]?.Content ?? EquipmentOverview;
   const buttons: ButtonProps[] = [
     { label: t('hazards.report'), variant: 'secondary', onPress: () => openHazardForm({ equipmentId, areaId }) },
+    { label: t('workOrders.create'), onPress: () => openWorkOrderForm({ equipmentId }) },
   ];
 
   return (
@@ -65,7 +74,13 @@ function EquipmentDetail({ equipment }: { equipment: Equipment }): ReactElement 
       ]}
       footer={archivedAt === null && <ActionFooter buttons={buttons} />}
     >
-      <RecordHeading title={name} subtitle={area?.name}>
+      <RecordHeading
+        title={name}
+        subtitle={joinFacts(
+          area?.name,
+          inspectionDate && t('equipment.nextInspection', { date: formatDate(inspectionDate) }),
+        )}
+      >
         <TagBadge tag={tag} />
         <EquipmentStatusBadge equipment={equipment} />
       </RecordHeading>

@@ -7,6 +7,7 @@ import { openRecord } from '../../ui/navigation';
 import { OnlineListCard } from '../../ui/records/online-list-card';
 import { RECORD_ICONS } from '../../ui/records/record-icons';
 import { HazardRow } from '../hazards/hazard-rows';
+import { PermitRow } from '../permits/permit-rows';
 import { ResultRow } from '../rounds/result-rows';
 import { sortNewestResultFirst, useStoredResults } from './use-equipment-results';
 
@@ -33,6 +34,17 @@ export function EquipmentHazards({ equipment }: { equipment: Equipment }): React
       list={hazards}
       renderRow={(hazard) => <HazardRow hazard={hazard} />}
       emptyIcon={RECORD_ICONS.hazard}
+    />
+  );
+}
+
+export function EquipmentPermits({ equipment }: { equipment: Equipment }): ReactElement {
+  const permits = useLinkedRecords('permit', { equipmentId: equipment.id });
+  return (
+    <OnlineListCard
+      list={permits}
+      renderRow={(permit) => <PermitRow permit={permit} />}
+      emptyIcon={RECORD_ICONS.permit}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { canReadTrainingProgress } from '@plant-safety/domain/training/training-permissions';
 import { canAdministerPlant } from '@plant-safety/domain/users/user-roles';
 import type { User } from '@plant-safety/domain/users/user-schema';
 import type { MessageKey } from '@plant-safety/locales/translator';
@@ -17,13 +18,39 @@ export const MODULE_GROUPS: { titleKey: MessageKey; modules: Module[] }[] = [
     titleKey: 'home.modules.safety',
     modules: [
       { path: '/rounds', titleKey: 'rounds.title', icon: RECORD_ICONS.round },
-      { path: '/routes', titleKey: 'routes.title', icon: RECORD_ICONS.route },
       { path: '/hazards', titleKey: 'hazards.title', icon: RECORD_ICONS.hazard },
+      { path: '/permits', titleKey: 'permits.title', icon: RECORD_ICONS.permit },
+      { path: '/risk-points', titleKey: 'riskPoints.title', icon: RECORD_ICONS.risk_point },
+      { path: '/routes', titleKey: 'routes.title', icon: RECORD_ICONS.route },
     ],
   },
   {
     titleKey: 'home.modules.equipment',
-    modules: [{ path: '/equipment', titleKey: 'equipment.title', icon: RECORD_ICONS.equipment }],
+    modules: [
+      { path: '/equipment', titleKey: 'equipment.title', icon: RECORD_ICONS.equipment },
+      { path: '/work-orders', titleKey: 'workOrders.title', icon: RECORD_ICONS.work_order },
+      { path: '/maintenance-plans', titleKey: 'maintenancePlans.title', icon: RECORD_ICONS.maintenance_plan },
+    ],
+  },
+  {
+    titleKey: 'home.modules.process',
+    modules: [
+      { path: '/process-cards', titleKey: 'processCards.title', icon: RECORD_ICONS.process_card },
+      { path: '/handovers', titleKey: 'handovers.title', icon: RECORD_ICONS.handover },
+    ],
+  },
+  {
+    titleKey: 'home.modules.training',
+    modules: [
+      { path: '/courses', titleKey: 'training.title', icon: RECORD_ICONS.course },
+      {
+        path: '/training-progress',
+        titleKey: 'training.progress.title',
+        icon: RECORD_ICONS.training_record,
+        isAllowed: canReadTrainingProgress,
+      },
+      { path: '/certificates', titleKey: 'certificates.title', icon: RECORD_ICONS.certificate },
+    ],
   },
   {
     titleKey: 'home.modules.management',

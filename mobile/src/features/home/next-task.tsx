@@ -1,6 +1,8 @@
-import type { Hazard } from '@plant-safety/domain/hazards/hazard-schema';
+import type { RecordType } from '@plant-safety/domain/records/resource-paths';
 import type { Round } from '@plant-safety/domain/rounds/round-schema';
 import { getLatestResults, getRoundState } from '@plant-safety/domain/rounds/round-status';
+import type { Instant } from '@plant-safety/domain/time/instant';
+import type { LocalDate } from '@plant-safety/domain/time/plant-time';
 import type { ReactElement } from 'react';
 import { useTranslate } from '../../session/use-account';
 import { useStoredRecord } from '../../session/use-records';
@@ -10,8 +12,17 @@ import { SegmentedProgress } from '../../ui/segmented-progress';
 import { openRoundRun } from '../rounds/round-navigation';
 import { useProgressText } from '../rounds/use-rounds';
 import { NextTaskCard } from './next-task-card';
+import type { Tasks } from './use-tasks';
 
-export function NextRound({ round }: { round: Round }): ReactElement {
+interface RecordTask {
+  recordType: Extract<RecordType, 'permit' | 'hazard' | 'work_order' | 'course'>;
+  id: string;
+  title: string;
+  number?: string | null;
+  dueAt?: Instant | LocalDate | null;
+}
+
+function NextRound({ round }: { round: Round }): ReactElement {
   const t = useTranslate();
   const { now, formatShortDateTime } = useTimeFormatter();
   const checkpoints = useStoredRecord('route', round.routeId)?.checkpoints ?? [];
@@ -35,16 +46,32 @@ export function NextRound({ round }: { round: Round }): ReactElement {
   );
 }
 
-export function NextHazard({ hazard }: { hazard: Hazard }): ReactElement {
+function NextRecord({ recordType, id, title, number, dueAt }: RecordTask): ReactElement {
   const t = useTranslate();
   const { formatDueDay } = useTimeFormatter();
   return (
     <NextTaskCard
-      title={hazard.title}
-      deadlineText={hazard.dueAt && formatDueDay(hazard.dueAt)}
-      detail={hazard.number}
-      actionLabel={t('home.openHazard')}
-      onPress={() => openRecord('hazard', hazard.id)}
+      title={title}
+      deadlineText={dueAt && formatDueDay(dueAt)}
+      detail={number}
+      actionLabel={t(`home.open.${recordType}`)}
+      onPress={() => openRecord(recordType, id)}
     />
   );
+}
+
+/** A permit comes first because a crew is waiting for it, then a major hazard. */
+export function NextTask({ tasks }: { tasks: Tasks }): ReactElement | null {
+  const [permit] = tasks.permits;
+  if (permit) return <NextRecord recordType="permit" {...permit} title={permit.description} />;
+  const majorHazard = tasks.hazards.find(({ grade }) => grade === 'major');
+  if (majorHazard) return <NextRecord recordType="hazard" {...majorHazard} />;
+  const [round] = tasks.rounds;
+  if (round) return <NextRound round={round} />;
+  const [hazard] = tasks.hazards;
+  if (hazard) return <NextRecord recordType="hazard" {...hazard} />;
+  const [workOrder] = tasks.workOrders;
+  if (workOrder) return <NextRecord recordType="work_order" {...workOrder} />;
+  const [myCourse] = tasks.courses;
+  return myCourse ? <NextRecord recordType="course" {...myCourse.course} dueAt={myCourse.dueOn} /> : null;
 }

@@ -17,6 +17,7 @@ export function SetupChecklist(): ReactElement | null {
     { titleKey: 'home.setup.areas', path: '/areas', isDone: useRecordTable('area').size > 0 },
     { titleKey: 'home.setup.equipment', path: '/equipment', isDone: useRecordTable('equipment').size > 0 },
     { titleKey: 'home.setup.people', path: '/invite', isDone: useRecordTable('user').size > 1 },
+    { titleKey: 'home.setup.routes', path: '/routes', isDone: useRecordTable('route').size > 0 },
   ];
   const doneCount = steps.filter((step) => step.isDone).length;
   if (doneCount === steps.length) return null;
