@@ -1,4 +1,5 @@
 import { createAssignedHazard, reportHazard } from '@plant-safety/server/test/features/hazards/hazard-fixtures';
+import { createRiskPoint } from '@plant-safety/server/test/features/risk-points/risk-point-fixtures';
 import {
   createCompletedWorkOrder,
   verifyWorkOrder,
@@ -45,4 +46,26 @@ test("a reporter who did the hazard's work order is not offered verification", a
 
   expect(await screen.findByText('Waiting for Wang Fang to verify it')).toBeVisible();
   expect(screen.queryByText('Verify and close')).toBeNull();
+});
+
+describe('risk point', () => {
+  test("the equipment's only risk point is pre-selected", async () => {
+    const pump = await plant.addEquipment();
+    await createRiskPoint(plant, { name: 'Seal leak', equipmentIds: [pump.id] });
+    await launchApp(server, { user: plant.worker, url: `/hazards/new?equipmentId=${pump.id}` });
+
+    expect(await screen.findByLabelText('Risk point: Seal leak')).toBeVisible();
+  });
+
+  test('the choice of other equipment replaces the pre-selected risk point', async () => {
+    const pump = await plant.addEquipment();
+    await createRiskPoint(plant, { name: 'Seal leak', equipmentIds: [pump.id] });
+    const tank = await plant.addEquipment({ tag: 'T-302' });
+    await createRiskPoint(plant, { name: 'Overfill', equipmentIds: [tank.id] });
+    await launchApp(server, { user: plant.worker, url: `/hazards/new?equipmentId=${pump.id}` });
+
+    await chooseOption('Equipment', /T-302/);
+
+    expect(await screen.findByLabelText('Risk point: Overfill')).toBeVisible();
+  });
 });

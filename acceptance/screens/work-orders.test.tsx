@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { reportHazard } from '@plant-safety/server/test/features/hazards/hazard-fixtures';
+import { createActivePermit } from '@plant-safety/server/test/features/permits/permit-fixtures';
 import {
   createCompletedWorkOrder,
   createStartedWorkOrder,
@@ -115,4 +116,36 @@ test('"Leave stopped" shows the equipment as stopped after verification', async 
   await pressControl('Verify and close');
 
   expect(await screen.findByText('Stopped')).toBeVisible();
+});
+
+test('"Request permit" fills the permit form from the order', async () => {
+  const workOrder = await createStartedWorkOrder(plant);
+  await launchApp(server, { user: plant.worker, url: `/work-orders/${workOrder.id}` });
+
+  await pressControl('Request permit');
+
+  expect(await screen.findByDisplayValue(workOrder.title)).toBeVisible();
+});
+
+test('a completed order names the permit that blocks its verification', async () => {
+  const workOrder = await createCompletedWorkOrder(plant);
+  await createActivePermit(plant, { workOrderId: workOrder.id });
+  await launchApp(server, { user: plant.admin, url: `/work-orders/${workOrder.id}` });
+
+  expect(await screen.findByText('PTW-0001 must be closed before verification')).toBeVisible();
+});
+
+test('the plan form creates a statutory inspection', async () => {
+  const { id: equipmentId } = await plant.addEquipment();
+  await launchApp(server, { user: plant.admin, url: `/maintenance-plans/new?equipmentId=${equipmentId}` });
+
+  await enterText('Task', 'Safety valve calibration');
+  await pressControl('Statutory', 'radio');
+  await pressControl('Every year', 'radio');
+  await pressControl(/^Next due:/);
+  await enterText('Simulated picker', '2027-03-14');
+  await pressControl('Save');
+
+  const expectedPlan = { equipmentId, kind: 'statutory', intervalDays: 365, nextDueOn: '2027-03-14' };
+  await waitFor(async () => expect((await plant.admin.get('/maintenance-plans')).items).toMatchObject([expectedPlan]));
 });

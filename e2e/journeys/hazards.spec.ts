@@ -58,7 +58,7 @@ test('a supervisor assigns a major hazard', async ({ openPhone, t }) => {
   await phone.tapControl(t('hazards.assign.action'));
 
   await expect(phone.getText(t('hazards.detail.awaitsFix', { names: 'Liu Yang' }))).toBeVisible();
-  await phone.getText('Replace the level switch and test the trip').scrollIntoViewIfNeeded();
+  await expect(phone.getText(t('hazards.assign.done'))).toBeVisible();
   await phone.captureScreen('hazard-rectification-plan');
 });
 

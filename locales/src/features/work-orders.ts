@@ -15,6 +15,12 @@ export const workOrderMessages = {
     verified: ['Verified', '已验收'],
     cancelled: ['Cancelled', '已取消'],
   },
+  stages: {
+    requested: ['Requested', '报修'],
+    started: ['Started', '已开工'],
+    completed: ['Completed', '已完工'],
+    closed: ['Closed', '关闭'],
+  },
   list: {
     searchPlaceholder: ['Search title, tag or number', '搜索标题、位号或编号'],
     open: ['Open', '未完成'],
@@ -34,6 +40,7 @@ export const workOrderMessages = {
     before: ['Before', '维修前'],
     after: ['After', '维修后'],
     completionNote: ['Work done', '维修情况'],
+    unclosedPermit: ['{{number}} must be closed before verification', '验收前须先关闭 {{number}}'],
     sentBack: ['Sent back', '验收未通过'],
     awaitsAssignment: ['Waiting for {{names}} to assign it', '等待{{names}}派工'],
     awaitsWork: ['Waiting for {{names}} to do the work', '等待{{names}}维修'],

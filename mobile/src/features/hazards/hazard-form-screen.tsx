@@ -1,5 +1,6 @@
 import { hazardInputSchema, type HazardGrade } from '@plant-safety/domain/hazards/hazard-schema';
 import type { MajorHazardClause } from '@plant-safety/domain/hazards/major-hazard-clauses';
+import type { RiskPoint } from '@plant-safety/domain/risk-points/risk-point-schema';
 import { useStore } from '@tanstack/react-form';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
@@ -17,6 +18,8 @@ import { showSuccessToast } from '../../ui/toast';
 import { AreaField } from '../areas/area-fields';
 import { useDefaultAreaId } from '../areas/use-areas';
 import { EquipmentField } from '../equipment/equipment-fields';
+import { RiskPointField } from '../risk-points/risk-point-fields';
+import { useActiveRiskPoints } from '../risk-points/use-risk-points';
 import { hazardCommands } from './hazard-commands';
 import type { HazardPrefill } from './hazard-navigation';
 import { ClauseField, GradeField } from './major-hazard-fields';
@@ -34,7 +37,13 @@ interface HazardValues {
   checkpointId: string | null;
 }
 
-function getDefaultValues(prefill: HazardPrefill, defaultAreaId: string | null): HazardValues {
+/** Null when the equipment has no risk point or several. */
+function findOnlyRiskPointId(riskPoints: RiskPoint[], equipmentId: string | null | undefined): string | null {
+  const [first, second] = riskPoints.filter(({ equipmentIds }) => equipmentId && equipmentIds.includes(equipmentId));
+  return first && !second ? first.id : null;
+}
+
+function getDefaultValues(prefill: HazardPrefill, defaultAreaId: string | null, riskPoints: RiskPoint[]): HazardValues {
   return {
     title: prefill.title ?? '',
     description: prefill.description ?? '',
@@ -43,7 +52,7 @@ function getDefaultValues(prefill: HazardPrefill, defaultAreaId: string | null):
     photoUrls: prefill.photoUrls ? prefill.photoUrls.split(',') : [],
     areaId: prefill.areaId ?? defaultAreaId,
     equipmentId: prefill.equipmentId ?? null,
-    riskPointId: prefill.riskPointId ?? null,
+    riskPointId: prefill.riskPointId ?? findOnlyRiskPointId(riskPoints, prefill.equipmentId),
     roundId: prefill.roundId ?? null,
     checkpointId: prefill.checkpointId ?? null,
   };
@@ -52,9 +61,10 @@ function getDefaultValues(prefill: HazardPrefill, defaultAreaId: string | null):
 export function HazardFormScreen({ prefill }: { prefill: HazardPrefill }): ReactElement {
   const t = useTranslate();
   const { queueCommand, store } = useSession();
+  const riskPoints = useActiveRiskPoints();
   const [hazardId] = useState(useServices().generateId);
   const { form, controller } = useSchemaForm({
-    defaultValues: getDefaultValues(prefill, useDefaultAreaId()),
+    defaultValues: getDefaultValues(prefill, useDefaultAreaId(), riskPoints),
     schema: hazardInputSchema,
     draftKey: ['hazard', prefill.roundId, prefill.checkpointId, prefill.equipmentId, prefill.riskPointId].join(':'),
     async onSubmit(input) {
@@ -68,6 +78,16 @@ export function HazardFormScreen({ prefill }: { prefill: HazardPrefill }): React
   });
   const areaId = useStore(form.store, ({ values }) => values.areaId);
   const grade = useStore(form.store, ({ values }) => values.grade);
+  const equipmentId = useStore(form.store, ({ values }) => values.equipmentId);
+
+  /** Replaces a pre-selected risk point, and keeps one that the user chose. */
+  function selectEquipment(selectedId: string | null): void {
+    const riskPointId = form.getFieldValue('riskPointId');
+    if (riskPointId === null || riskPointId === findOnlyRiskPointId(riskPoints, equipmentId)) {
+      form.setFieldValue('riskPointId', findOnlyRiskPointId(riskPoints, selectedId));
+    }
+    form.setFieldValue('equipmentId', selectedId);
+  }
 
   return (
     <FormScreen title={t('hazards.report')} submitLabel={t('common.submit')} controller={controller}>
@@ -94,7 +114,13 @@ export function HazardFormScreen({ prefill }: { prefill: HazardPrefill }): React
             preferredAreaId={areaId}
             onAreaChange={(id) => form.setFieldValue('areaId', id)}
             {...bindField(field)}
+            onChange={selectEquipment}
           />
+        )}
+      </form.Field>
+      <form.Field name="riskPointId">
+        {(field) => (
+          <RiskPointField preferredEquipmentId={equipmentId} preferredAreaId={areaId} {...bindField(field)} />
         )}
       </form.Field>
     </FormScreen>

@@ -1,7 +1,7 @@
+import { createIssueOptions } from '@plant-safety/domain/records/field-schemas';
 import type { Instant } from '@plant-safety/domain/time/instant';
 import { toLocalDate } from '@plant-safety/domain/time/plant-time';
 import { getDueTime } from '@plant-safety/domain/work-orders/work-order-status';
-import { createIssueOptions } from '@plant-safety/domain/records/field-schemas';
 import type { ReactElement } from 'react';
 import { useTranslate } from '../../session/use-account';
 import { usePlant } from '../../session/use-records';

@@ -14,6 +14,7 @@ import { Sheet } from '../../ui/sheets/sheet';
 import { Text } from '../../ui/text';
 import { showSuccessToast } from '../../ui/toast';
 import { useOpenWorkOrders } from './use-work-orders';
+import { BlockingPermitNotices } from './work-order-notices';
 import type { WorkOrderSheetProps } from './work-order-sheet-props';
 
 /** Describes the status that the equipment gets when its started order reaches `closedOrder.state`. */
@@ -49,6 +50,7 @@ export function WorkOrderVerificationSheet({ workOrder, onClose }: WorkOrderShee
       footer={<Button icon={Check} label={t('workOrders.verify.submit')} onPress={acceptRepair} />}
       onClose={onClose}
     >
+      <BlockingPermitNotices workOrder={workOrder} />
       <Text color="textSecondary">{outcome.text}</Text>
       {outcome.isLastRepair && (
         <ListCard>

@@ -6,10 +6,8 @@ import { getWorkOrderDeadline, isWorkOrderOpen } from '@plant-safety/domain/work
 import type { MessageKey } from '@plant-safety/locales/translator';
 import type { ReactElement } from 'react';
 import { useTranslate } from '../../session/use-account';
-import { useRecord } from '../../session/use-online-query';
 import { useStoredRecord, useStoredRecords } from '../../session/use-records';
 import { useTimeFormatter } from '../../session/use-time-formatter';
-import { ListCard } from '../../ui/card';
 import { FactList } from '../../ui/fact-list';
 import { Row } from '../../ui/layout';
 import { PhotoCover } from '../../ui/photos/photo-cover';
@@ -20,13 +18,11 @@ import { Timeline } from '../../ui/records/timeline';
 import { ActionFooter } from '../../ui/screens/action-footer';
 import { Screen } from '../../ui/screens/screen';
 import { joinFacts, Text } from '../../ui/text';
-import { EquipmentLinkRow } from '../equipment/equipment-rows';
-import { HazardLinkRow } from '../hazards/hazard-rows';
-import { MaintenancePlanLinkRow } from '../maintenance-plans/maintenance-plan-rows';
 import { formatAlternativeNames } from '../users/user-text';
 import { useWorkOrderActions } from './work-order-actions';
 import { WorkOrderPriorityBadge, WorkOrderStateBadge } from './work-order-badges';
 import { WorkOrderEntries } from './work-order-entries';
+import { WorkOrderLinks } from './work-order-links';
 import { WorkOrderNotices } from './work-order-notices';
 import { WorkOrderProgress } from './work-order-progress';
 
@@ -53,18 +49,6 @@ function useWaitingText(workOrder: WorkOrder): string | null {
   if (!isWorkOrderOpen(workOrder)) return null;
   const { messageKey, actors } = getNextStep(workOrder, users);
   return t(messageKey, { names: formatAlternativeNames(actors, t) || t('workOrders.detail.aSupervisor') });
-}
-
-function LinkedRecords({ workOrder }: { workOrder: WorkOrder }): ReactElement {
-  const hazard = useRecord('hazard', workOrder.hazardId).record;
-  const plan = useRecord('maintenance_plan', workOrder.maintenancePlanId).record;
-  return (
-    <ListCard>
-      <EquipmentLinkRow equipmentId={workOrder.equipmentId} hasStatus />
-      {hazard && <HazardLinkRow hazard={hazard} />}
-      {plan && <MaintenancePlanLinkRow plan={plan} />}
-    </ListCard>
-  );
 }
 
 function WorkOrderDetail({ workOrder }: { workOrder: WorkOrder }): ReactElement {
@@ -102,7 +86,7 @@ function WorkOrderDetail({ workOrder }: { workOrder: WorkOrder }): ReactElement 
         </Row>
       )}
       <FactList facts={[{ label: t('workOrders.detail.completionNote'), value: completionNote }]} />
-      <LinkedRecords workOrder={workOrder} />
+      <WorkOrderLinks workOrder={workOrder} />
       <WorkOrderEntries workOrder={workOrder} />
       <Timeline history={history} getMessageKey={(action) => `workOrders.events.${action}`} />
       {sheet}

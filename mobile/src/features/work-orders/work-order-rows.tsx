@@ -53,11 +53,16 @@ export const WorkOrderRow = memo(function WorkOrderRow({ workOrder }: { workOrde
 /** Links to the work order from another record's detail screen. */
 export function WorkOrderLinkRow({ workOrder }: { workOrder: WorkOrder }): ReactElement {
   const t = useTranslate();
+  const isOpen = isWorkOrderOpen(workOrder);
   return (
     <ListRow
       title={workOrder.title}
-      subtitle={joinFacts(workOrder.number ?? t('workOrders.workOrder'), t(`workOrders.states.${workOrder.state}`))}
-      leading={<IconTile icon={RECORD_ICONS.work_order} tone={isWorkOrderOpen(workOrder) ? 'info' : 'neutral'} />}
+      subtitle={joinFacts(
+        workOrder.number ?? t('workOrders.workOrder'),
+        isOpen && t(`workOrders.states.${workOrder.state}`),
+      )}
+      leading={<IconTile icon={RECORD_ICONS.work_order} tone={isOpen ? 'info' : 'neutral'} />}
+      trailing={!isOpen && <WorkOrderStateBadge state={workOrder.state} />}
       onPress={() => openRecord('work_order', workOrder.id)}
     />
   );
