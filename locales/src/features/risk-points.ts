@@ -3,6 +3,7 @@ import type { ErrorMessages, MessageTree } from '../message-types';
 export const riskPointMessages = {
   title: ['Risk register', '风险清单'],
   riskPoint: ['Risk point', '风险点'],
+  riskPoints: ['Risk points', '风险点'],
   likelihood: ['Likelihood', '可能性'],
   severity: ['Severity', '严重性'],
   owner: ['Owner', '责任人'],

@@ -1,28 +1,23 @@
 import { isHazardOpen } from '@plant-safety/domain/hazards/hazard-status';
 import type { Result } from '@plant-safety/domain/rounds/round-schema';
 import { compareInstants } from '@plant-safety/domain/time/instant';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { useTranslate } from '../../session/use-account';
 import { useLinkedRecords, useOnlineList, type OnlineList } from '../../session/use-online-query';
 import { useStoredRecords } from '../../session/use-records';
 import { Card, ListCard } from '../../ui/card';
 import { openRecord } from '../../ui/navigation';
-import { Notice } from '../../ui/notice';
 import { OnlineListCard } from '../../ui/records/online-list-card';
+import { OnlineListFooter } from '../../ui/records/online-list-states';
 import { RECORD_ICONS } from '../../ui/records/record-icons';
 import { Section } from '../../ui/section';
-import { LoadingSkeleton } from '../../ui/states/loading-skeleton';
 import { Text } from '../../ui/text';
 import { HazardLinkRow } from '../hazards/hazard-rows';
 import { ResultRow } from '../rounds/result-rows';
 
 /** The one-row loading, offline and empty states of a section. */
 function SectionPlaceholder({ list, emptyText }: { list: OnlineList<unknown>; emptyText: string }): ReactElement {
-  const t = useTranslate();
-  if (list.isLoading) return <LoadingSkeleton rowCount={1} />;
-  if (list.error)
-    return <Notice tone="neutral" icon={CloudOff} title={t('common.historyUnavailable')} onPress={list.reload} />;
+  if (list.isLoading || list.error) return <OnlineListFooter list={list} />;
   return (
     <Card>
       <Text color="textSecondary">{emptyText}</Text>

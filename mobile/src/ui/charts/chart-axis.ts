@@ -15,3 +15,13 @@ export function getAxisRange(values: number[]): ValueRange {
   const multiple = STEP_MULTIPLES.find((candidate) => min + 2 * candidate * magnitude >= maxValue) ?? 1;
   return { min, max: min + 2 * multiple * magnitude };
 }
+
+/** Starts at 0 and has integer ticks. */
+export function getCountAxisRange(counts: number[]): ValueRange {
+  return getAxisRange([0, 2 * Math.ceil(Math.max(1, ...counts) / 2)]);
+}
+
+/** Ends at 100 and starts at a multiple of 20. */
+export function getPercentageAxisRange(percentages: number[]): ValueRange {
+  return { min: 20 * Math.floor(Math.min(80, ...percentages) / 20), max: 100 };
+}

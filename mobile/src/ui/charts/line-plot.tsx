@@ -1,5 +1,5 @@
 import { formatDecimal } from '@plant-safety/domain/numbers/decimal-text';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LineChart } from 'react-native-wagmi-charts';
 import { Column, Row } from '../layout';
@@ -10,6 +10,8 @@ import type { ValueRange } from './chart-axis';
 export interface LinePlotProps {
   /** At least two, evenly spaced. */
   values: number[];
+  /** A second line with as many values. */
+  comparison?: { values: number[]; color: ColorName };
   range: ValueRange;
   /** Follows each label of the value axis, such as "%". */
   axisSuffix?: string;
@@ -27,9 +29,32 @@ const LIBRARY_AXIS_HEIGHT = 40;
 const POINT_SIZE = 10;
 /** A shorter touch scrolls the screen. */
 const TOUCH_DELAY_MS = 150;
+const PATH_PROPS = { width: 2, showInactivePath: false, pathProps: { isTransitionEnabled: false } };
+
+interface SeriesLayerProps extends PropsWithChildren, Pick<LinePlotProps, 'values' | 'range'> {
+  width: number;
+  onTouchIndexChange?(index: number): void;
+}
+
+function SeriesLayer({ values, range, width, onTouchIndexChange, children }: SeriesLayerProps): ReactElement {
+  const points = useMemo(() => values.map((value, timestamp) => ({ timestamp, value })), [values]);
+  return (
+    <LineChart.Provider data={points} yRange={range} onCurrentIndexChange={onTouchIndexChange}>
+      <LineChart
+        style={StyleSheet.absoluteFill}
+        width={width}
+        height={PLOT_HEIGHT + LIBRARY_AXIS_HEIGHT}
+        yGutter={GUTTER}
+      >
+        {children}
+      </LineChart>
+    </LineChart.Provider>
+  );
+}
 
 export function LinePlot({
   values,
+  comparison,
   range,
   axisSuffix = '',
   limits = [],
@@ -40,7 +65,6 @@ export function LinePlot({
   const styles = useStyles();
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
-  const points = useMemo(() => values.map((value, timestamp) => ({ timestamp, value })), [values]);
   const ticks = [range.max, (range.min + range.max) / 2, range.min];
   const lastIndex = values.length - 1;
   const labelIndexes = lastIndex < 2 ? [0, lastIndex] : [0, Math.round(lastIndex / 2), lastIndex];
@@ -63,33 +87,26 @@ export function LinePlot({
           {ticks.map((tick) => (
             <View key={tick} style={[styles.gridLine, { top: getTop(tick) }]} />
           ))}
+          {width > 0 && comparison && (
+            <SeriesLayer values={comparison.values} range={range} width={width}>
+              <LineChart.Path color={colors[comparison.color]} {...PATH_PROPS} />
+            </SeriesLayer>
+          )}
           {width > 0 && (
-            <LineChart.Provider data={points} yRange={range} onCurrentIndexChange={onTouchIndexChange}>
-              <LineChart
-                style={StyleSheet.absoluteFill}
-                width={width}
-                height={PLOT_HEIGHT + LIBRARY_AXIS_HEIGHT}
-                yGutter={GUTTER}
-              >
-                <LineChart.Path
-                  color={colors.brand}
-                  width={2}
-                  showInactivePath={false}
-                  pathProps={{ isTransitionEnabled: false }}
-                >
-                  <LineChart.Gradient color={colors.brand} />
-                  {limits.map(({ value }) => (
-                    <LineChart.HorizontalLine
-                      key={value}
-                      at={{ value }}
-                      color={colors.danger}
-                      lineProps={{ strokeWidth: 1 }}
-                    />
-                  ))}
-                </LineChart.Path>
-                <LineChart.CursorCrosshair color={colors.brand} minDurationMs={TOUCH_DELAY_MS} />
-              </LineChart>
-            </LineChart.Provider>
+            <SeriesLayer values={values} range={range} width={width} onTouchIndexChange={onTouchIndexChange}>
+              <LineChart.Path color={colors.brand} {...PATH_PROPS}>
+                <LineChart.Gradient color={colors.brand} />
+                {limits.map(({ value }) => (
+                  <LineChart.HorizontalLine
+                    key={value}
+                    at={{ value }}
+                    color={colors.danger}
+                    lineProps={{ strokeWidth: 1 }}
+                  />
+                ))}
+              </LineChart.Path>
+              <LineChart.CursorCrosshair color={colors.brand} minDurationMs={TOUCH_DELAY_MS} />
+            </SeriesLayer>
           )}
           {limits.map(({ value, label }) => (
             <Text

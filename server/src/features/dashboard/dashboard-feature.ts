@@ -1,3 +1,4 @@
 import type { Feature } from '../feature-types';
+import { registerDashboardRoutes } from './dashboard-routes';
 
-export const dashboardFeature: Feature = { registerRoutes: () => undefined };
+export const dashboardFeature: Feature = { registerRoutes: registerDashboardRoutes };

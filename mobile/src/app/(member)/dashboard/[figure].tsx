@@ -1,0 +1,1 @@
+export { FigureListScreen as default } from '../../../features/dashboard/figure-list-screen';

@@ -1,0 +1,80 @@
+import type { RecordsByType } from '@plant-safety/domain/records/record-types';
+import { normalizeSearchText } from '@plant-safety/domain/search/search-text';
+import { compareNewestFirst } from '@plant-safety/domain/time/instant';
+import type { RecordTable } from '../../store/record-tables';
+
+export type SearchType = 'equipment' | 'hazard' | 'permit' | 'work_order' | 'risk_point';
+export type SearchItem<Type extends SearchType = SearchType> = {
+  [Key in Type]: { recordType: Key; record: RecordsByType[Key] };
+}[Type];
+
+interface SearchDefinition<Item> {
+  /** The fields that the API's `search` reads. The first identifies the record. */
+  listTexts(record: Item): (string | null)[];
+  listEquipmentIds(record: Item): (string | null)[];
+  compareRecords(first: Item, second: Item): number;
+}
+
+const DEFINITIONS: { [Type in SearchType]: SearchDefinition<RecordsByType[Type]> } = {
+  equipment: {
+    listTexts: ({ tag, name }) => [tag, name],
+    listEquipmentIds: () => [],
+    compareRecords: (first, second) => (first.tag < second.tag ? -1 : 1),
+  },
+  hazard: {
+    listTexts: ({ number, title, description }) => [number, title, description],
+    listEquipmentIds: ({ equipmentId }) => [equipmentId],
+    compareRecords: compareNewestFirst,
+  },
+  permit: {
+    listTexts: ({ number, description, location }) => [number, description, location],
+    listEquipmentIds: ({ equipmentId }) => [equipmentId],
+    compareRecords: compareNewestFirst,
+  },
+  work_order: {
+    listTexts: ({ number, title, description }) => [number, title, description],
+    listEquipmentIds: ({ equipmentId }) => [equipmentId],
+    compareRecords: compareNewestFirst,
+  },
+  risk_point: {
+    listTexts: ({ name, measures }) => [name, ...measures],
+    listEquipmentIds: ({ equipmentIds }) => equipmentIds,
+    compareRecords: (first, second) => second.score - first.score,
+  },
+};
+
+interface SearchEntry<Item> {
+  record: Item;
+  /** The normalized texts, separated by `|`. */
+  text: string;
+}
+
+/** Normalizes each unarchived record once, so that a keystroke only compares strings. */
+export function buildSearchIndex<Type extends SearchType>(
+  recordType: Type,
+  table: RecordTable<Type>,
+  equipmentTable: RecordTable<'equipment'>,
+): SearchEntry<RecordsByType[Type]>[] {
+  const definition: SearchDefinition<RecordsByType[Type]> = DEFINITIONS[recordType];
+  return [...table.values()]
+    .filter((record) => !('archivedAt' in record && record.archivedAt))
+    .sort(definition.compareRecords)
+    .map((record) => {
+      const tags = definition.listEquipmentIds(record).map((id) => id && equipmentTable.get(id)?.tag);
+      return { record, text: normalizeSearchText([...definition.listTexts(record), ...tags].join('|')) };
+    });
+}
+
+/** The records that contain `query`. A record whose tag or number equals it comes first. */
+export function searchRecords<Item>(index: SearchEntry<Item>[], query: string): Item[] {
+  const normalizedQuery = normalizeSearchText(query);
+  if (normalizedQuery === '') return [];
+  const exactPrefix = `${normalizedQuery}|`;
+  const exactMatches: Item[] = [];
+  const otherMatches: Item[] = [];
+  for (const { record, text } of index) {
+    if (text.startsWith(exactPrefix)) exactMatches.push(record);
+    else if (text.includes(normalizedQuery)) otherMatches.push(record);
+  }
+  return exactMatches.concat(otherMatches);
+}
