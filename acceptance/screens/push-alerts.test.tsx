@@ -1,4 +1,6 @@
+import { HOUR_MS } from '@plant-safety/domain/time/instant';
 import { reportHazard } from '@plant-safety/server/test/features/hazards/hazard-fixtures';
+import { createActivePermit, WINDOW_MS } from '@plant-safety/server/test/features/permits/permit-fixtures';
 import { buildPushMessage } from '@plant-safety/server/test/features/push/push-fixtures';
 import { waitUntil } from '@plant-safety/server/test/support/api-queries';
 import { screen, waitFor } from '@testing-library/react-native';
@@ -147,6 +149,36 @@ describe('a new notification', () => {
     await screen.findByRole('tab', UNREAD_TAB);
 
     expect(phone.push.shownNotifications).toEqual([]);
+  });
+});
+
+describe("the reminder of a permit's end", () => {
+  let permit;
+  let phone;
+  beforeEach(async () => {
+    permit = await createActivePermit(plant);
+    phone = createPhone(server);
+    phone.clockErrorMs = -3 * HOUR_MS;
+    await launchApp(server, { user: plant.worker, phone });
+    await waitUntil(() => phone.push.reminders.length > 0);
+  });
+
+  test('stays scheduled for endAt in a killed app on a phone whose clock is slow', () => {
+    killApp();
+
+    expect(phone.push.reminders.at(-1)).toMatchObject({ title: 'Stop work: permit expired', delayMs: WINDOW_MS });
+  });
+
+  test('is cancelled when the permit closes', async () => {
+    await plant.worker.post(`/permits/${permit.id}/close`);
+
+    await waitFor(() => expect(phone.push.reminders).toEqual([]));
+  });
+
+  test('is cancelled by signing out', async () => {
+    await signOut();
+
+    expect(phone.push.reminders).toEqual([]);
   });
 });
 

@@ -3,6 +3,7 @@ import type { ErrorMessages, MessageTree } from '../message-types';
 export const pushMessages = {
   turnOn: ['Turn on alerts', '开启通知'],
   otherAccount: ['That alert was for another account.', '该通知属于其他账号。'],
+  permitEnding: ['Permit ends in {{minutes}} min', '作业票将在 {{minutes}} 分钟后到期'],
   channels: {
     urgent: ['Stop work and major hazards', '停止作业与重大隐患'],
     tasks: ['Tasks and approvals', '任务与审批'],

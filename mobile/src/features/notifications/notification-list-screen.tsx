@@ -14,7 +14,9 @@ import { ListRow } from '../../ui/list-row';
 import { RECORD_ICONS } from '../../ui/records/record-icons';
 import { RecordListScreen } from '../../ui/records/record-list-screen';
 import { Text } from '../../ui/text';
+import { spacing } from '../../ui/theme';
 import { useAction } from '../../ui/use-action';
+import { PushPrompt } from '../push/push-prompt';
 import { notificationCommands } from './notification-commands';
 import { openNotificationTarget } from './notification-navigation';
 import { useUnreadNotifications } from './use-notifications';
@@ -71,6 +73,7 @@ export function NotificationListScreen(): ReactElement {
           onPress: markAllRead,
         },
       ]}
+      listHeader={<PushPrompt style={{ marginBottom: spacing.md }} />}
       recordType="notification"
       views={[
         { key: 'all', label: t('common.all'), matches: () => true, historyQuery: {} },

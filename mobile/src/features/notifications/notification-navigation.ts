@@ -6,7 +6,7 @@ import {
 } from '@plant-safety/domain/records/resource-paths';
 import { router } from 'expo-router';
 
-const TYPES_WITHOUT_SCREEN: RecordType[] = ['area', 'notification', 'plant', 'training_record'];
+const TYPES_WITHOUT_SCREEN: RecordType[] = ['area', 'notification', 'plant'];
 
 /** Opens the record, or the Notifications tab when it has no screen. A newer server can name an unknown type. */
 export function openNotificationTarget(target: RecordReference | undefined, currentPath?: string): void {

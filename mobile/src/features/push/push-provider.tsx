@@ -8,6 +8,7 @@ import { AlertFilter } from './alert-filter';
 import { PushRegistration } from './push-registration';
 import { useForegroundAlerts } from './use-foreground-alerts';
 import { useNotificationTaps } from './use-notification-taps';
+import { usePermitReminders } from './use-permit-reminders';
 import { PushContext } from './use-push';
 
 /** A component of its own, so that these subscriptions never re-render a screen. */
@@ -19,6 +20,7 @@ function PushEffects(): null {
   });
   useForegroundAlerts(alertFilter);
   useNotificationTaps(alertFilter);
+  usePermitReminders();
   return null;
 }
 
