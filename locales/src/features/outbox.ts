@@ -12,6 +12,12 @@ export const outboxMessages = {
   },
   savedOffline: ['Saved. It is sent when you have signal.', '已保存，有信号时自动发送。'],
   photo: ['Photo', '照片'],
+  content: {
+    ok: ['OK', '正常'],
+    abnormal: ['Abnormal', '异常'],
+    entered: ['Entered', '进入'],
+    left: ['Left', '离开'],
+  },
   sendNow: ['Send now', '立即发送'],
   emptyTitle: ['Everything is sent', '已全部发送'],
   emptyText: [

@@ -40,7 +40,7 @@ interface UpdateCommandOptions<Type extends RecordType, Input> extends CommandOp
   /** The list that the command appends to. A row with the command's id shows that the server has applied it. */
   getAppendedRows(record: RecordsByType[Type]): { id: string }[];
   /** The changes to other records. `record` is the updated one. */
-  listSideEffects?(record: RecordsByType[Type], context: CommandContext): RecordChange[];
+  listSideEffects?(record: RecordsByType[Type], context: CommandContext, input: Input): RecordChange[];
 }
 
 /** Defines `POST /<resource>`. */
@@ -73,8 +73,9 @@ export function defineUpdateCommand<Type extends RecordType, Input>(
     listChanges(recordId, body, context) {
       const previousRecord = getTable(context.records, recordType).get(recordId);
       if (!previousRecord || getAppendedRows(previousRecord).some((row) => row.id === context.commandId)) return [];
-      const record = updateRecord(previousRecord, inputSchema.parse(body), context);
-      return [{ recordType, recordId, record }, ...(listSideEffects?.(record, context) ?? [])];
+      const input = inputSchema.parse(body);
+      const record = updateRecord(previousRecord, input, context);
+      return [{ recordType, recordId, record }, ...(listSideEffects?.(record, context, input) ?? [])];
     },
   };
 }

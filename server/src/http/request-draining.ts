@@ -7,6 +7,17 @@ const DRAIN_TIMEOUT_MS = 8000;
 /** Delays the shutdown until the running requests have their responses. Event streams never end, and are closed. */
 export function drainRequestsOnClose(app: HttpApp): void {
   const openResponses = new Set<ServerResponse>();
+  // A handler outlives its response when the client disconnects.
+  const runningHandlers = new Set<Promise<unknown>>();
+
+  app.addHook('onRoute', (route) => {
+    const { handler } = route;
+    route.handler = function (request, reply) {
+      const result = Promise.resolve(handler.call(this, request, reply));
+      runningHandlers.add(result);
+      return result.finally(() => runningHandlers.delete(result));
+    };
+  });
 
   app.addHook('onRequest', async (request, { raw: response }) => {
     if (request.routeOptions.url === '/events') return;
@@ -16,6 +27,7 @@ export function drainRequestsOnClose(app: HttpApp): void {
 
   app.addHook('preClose', async () => {
     const signal = AbortSignal.timeout(DRAIN_TIMEOUT_MS);
-    await Promise.allSettled([...openResponses].map((response) => once(response, 'close', { signal })));
+    const responseEnds = [...openResponses].map((response) => once(response, 'close'));
+    await Promise.race([Promise.allSettled([...responseEnds, ...runningHandlers]), once(signal, 'abort')]);
   });
 }

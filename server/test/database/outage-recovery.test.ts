@@ -1,8 +1,8 @@
 import { DAY_MS } from '@plant-safety/domain/time/instant';
 import { Client } from 'pg';
-import { pino } from 'pino';
 import { reportHazard } from '../features/hazards/hazard-fixtures';
 import { waitUntil } from '../support/api-queries';
+import { SILENT_LOGGER } from '../support/silent-logger';
 import { cloneTemplate } from '../support/test-databases';
 import { TestServer } from '../support/test-server';
 import { openEventStream } from '../sync/event-stream-client';
@@ -17,7 +17,7 @@ beforeEach(async () => {
   proxy = new DatabaseProxy(databaseUrl);
   await proxy.start();
   server = new TestServer();
-  await server.start({ databaseUrl: proxy.url, jobSchedule: '* * * * * *', logger: pino({ level: 'silent' }) });
+  await server.start({ databaseUrl: proxy.url, jobSchedule: '* * * * * *', logger: SILENT_LOGGER });
   plant = await server.createPlant();
 });
 afterEach(async () => {

@@ -59,7 +59,7 @@ function CommandRow({ command }: { command: OutboxCommand }): ReactElement {
   const record = useStoredRecord(command.recordType, command.recordId);
   const label = t(findCommandDefinition(command.name)?.labelKey ?? 'outbox.photo');
   const target = formatCommandTarget(command, record);
-  const content = formatCommandContent(command);
+  const content = formatCommandContent(t, command);
   const leading =
     command.name === UPLOAD_COMMAND_NAME ? (
       <Photo url={getFileUrl(command.id)} style={{ width: 40, height: 40 }} />

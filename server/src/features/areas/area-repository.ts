@@ -7,6 +7,9 @@ import type { Transaction } from '../../database/tables';
 import type { RequestContext } from '../../database/transaction-context';
 import { matchChangedIds, type ChangedIds } from '../../sync/working-set';
 
+const CONFIGURATION_TABLES = ['equipment', 'routes', 'riskPoints', 'processCards'] as const;
+const OPERATIONAL_TABLES = ['hazards', 'workOrders', 'permits'] as const;
+
 export async function getArea(transaction: Transaction, areaId: string): Promise<Area> {
   const area = await transaction.selectFrom('areas').selectAll().where('id', '=', areaId).executeTakeFirst();
   return requireRow(area, 'area', areaId);
@@ -28,15 +31,15 @@ export function listWorkingSetAreas({ transaction }: RequestContext, changedIds:
 }
 
 export async function isAreaInUse(transaction: Transaction, areaId: string): Promise<boolean> {
-  const reference = await transaction
-    .selectFrom('equipment')
-    .select('id')
-    .where('areaId', '=', areaId)
-    .where('archivedAt', 'is', null)
-    .unionAll(transaction.selectFrom('hazards').select('id').where('areaId', '=', areaId).where('closedAt', 'is', null))
-    .limit(1)
-    .executeTakeFirst();
-  return reference !== undefined;
+  for (const table of CONFIGURATION_TABLES) {
+    const query = transaction.selectFrom(table).select('id').where('archivedAt', 'is', null);
+    if (await query.where('areaId', '=', areaId).limit(1).executeTakeFirst()) return true;
+  }
+  for (const table of OPERATIONAL_TABLES) {
+    const query = transaction.selectFrom(table).select('id').where('closedAt', 'is', null);
+    if (await query.where('areaId', '=', areaId).limit(1).executeTakeFirst()) return true;
+  }
+  return false;
 }
 
 export async function insertArea(transaction: Transaction, area: Area): Promise<void> {

@@ -1,6 +1,9 @@
 import { getFailure } from '../../support/api-queries';
 import { setUpServer } from '../../support/server-setup';
 import { reportHazard } from '../hazards/hazard-fixtures';
+import { createActivePermit } from '../permits/permit-fixtures';
+import { createRiskPoint } from '../risk-points/risk-point-fixtures';
+import { createRoute } from '../rounds/round-fixtures';
 
 const server = setUpServer();
 let plant;
@@ -28,6 +31,9 @@ test('an edit of a stale version is refused', async () => {
 
 test.each([
   ['equipment', () => plant.addEquipment()],
+  ['a route', () => createRoute(plant)],
+  ['a risk point', () => createRiskPoint(plant)],
+  ['an active permit', () => createActivePermit(plant)],
   ['an open hazard', () => reportHazard(plant)],
 ])('an area with %s cannot be archived', async (_description, createReference) => {
   await createReference();
