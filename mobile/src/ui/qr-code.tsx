@@ -4,7 +4,7 @@ import SvgQrCode from 'react-native-qrcode-svg';
 import { radius } from './theme';
 
 /** Black on white in both themes, which every scanner reads. */
-export function QrCode({ text, label }: { text: string; label: string }): ReactElement {
+export function QrCode({ text, label, size = 220 }: { text: string; label: string; size?: number }): ReactElement {
   return (
     <View
       accessible
@@ -12,7 +12,7 @@ export function QrCode({ text, label }: { text: string; label: string }): ReactE
       aria-label={label}
       style={{ alignSelf: 'center', borderRadius: radius.control, overflow: 'hidden' }}
     >
-      <SvgQrCode value={text} size={220} quietZone={28} />
+      <SvgQrCode value={text} size={size} quietZone={size / 8} />
     </View>
   );
 }

@@ -19,7 +19,6 @@ import { pushFeature } from './push/push-feature';
 import { riskPointFeature } from './risk-points/risk-point-feature';
 import { roundFeature } from './rounds/round-feature';
 import { routeFeature } from './routes/route-feature';
-import { searchFeature } from './search/search-feature';
 import { trainingFeature } from './training/training-feature';
 import { userFeature } from './users/user-feature';
 import { workOrderFeature } from './work-orders/work-order-feature';
@@ -45,7 +44,6 @@ export const FEATURES: Feature[] = [
   riskPointFeature,
   roundFeature,
   routeFeature,
-  searchFeature,
   trainingFeature,
   userFeature,
   workOrderFeature,

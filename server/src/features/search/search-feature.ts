@@ -1,3 +1,0 @@
-import type { Feature } from '../feature-types';
-
-export const searchFeature: Feature = { registerRoutes: () => undefined };
