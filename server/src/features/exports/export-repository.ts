@@ -2,15 +2,21 @@ import type { LedgerResource } from '@plant-safety/domain/exports/export-schema'
 import type { Permit } from '@plant-safety/domain/permits/permit-schema';
 import type { Page } from '@plant-safety/domain/records/list-schemas';
 import { resultSchema, type Result } from '@plant-safety/domain/rounds/round-schema';
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { selectPage } from '../../database/pagination';
+import { requireRow } from '../../database/row-assertions';
 import type { Tables, Transaction } from '../../database/tables';
-import { getPermit } from '../permits/permit-repository';
+import { selectPermits } from '../permits/permit-repository';
 import type { ResolvedFilter } from './export-filter';
 
 export interface BatchFilter extends ResolvedFilter {
   limit: number;
   cursor?: string;
+}
+
+export interface PermitRow extends Permit {
+  linkedPermitNumber: string | null;
+  workOrderNumber: string | null;
 }
 
 export interface ResultRow extends Result {
@@ -38,7 +44,8 @@ const LEDGER_SOURCES: Record<LedgerResource, LedgerSource> = {
   results: {
     table: 'results',
     timeColumn: 'at',
-    matchArea: (areaId) => sql`(select area_id from rounds where rounds.id = round_id) = ${areaId}`,
+    // With the comparison outside the subquery, the planner expects few matches and sorts the period for each batch.
+    matchArea: (areaId) => sql`(select area_id = ${areaId} from rounds where rounds.id = round_id)`,
   },
   'training-records': {
     table: 'trainingRecords',
@@ -76,19 +83,28 @@ export async function countLedgerRows(
   return rowCount;
 }
 
-export async function listPermitBatch(
+function selectPermitRows(transaction: Transaction): SelectQueryBuilder<Tables, 'permits', PermitRow> {
+  return selectPermits(transaction).select([
+    sql<string | null>`(select number from permits as linked where linked.id = permits.linked_permit_id)`.as(
+      'linkedPermitNumber',
+    ),
+    sql<string | null>`(select number from work_orders where work_orders.id = permits.work_order_id)`.as(
+      'workOrderNumber',
+    ),
+  ]);
+}
+
+export async function getPermitRow(transaction: Transaction, permitId: string): Promise<PermitRow> {
+  const row = await selectPermitRows(transaction).where('id', '=', permitId).executeTakeFirst();
+  return requireRow(row, 'permit', permitId);
+}
+
+export function listPermitBatch(
   transaction: Transaction,
   { limit, cursor, ...filter }: BatchFilter,
-): Promise<Page<Permit>> {
-  const query = transaction.selectFrom('permits').select(['id', 'startAt']).where(matchFilter('permits', filter));
-  const { items, nextCursor } = await selectPage(
-    query,
-    { limit, cursor },
-    { timeColumn: 'startAt', searchExpressions: [] },
-  );
-  const permits: Permit[] = [];
-  for (const { id } of items) permits.push(await getPermit(transaction, id));
-  return { items: permits, nextCursor };
+): Promise<Page<PermitRow>> {
+  const query = selectPermitRows(transaction).where(matchFilter('permits', filter));
+  return selectPage(query, { limit, cursor }, { timeColumn: 'startAt', searchExpressions: [] });
 }
 
 const isCorrectedColumn = sql<boolean>`exists (

@@ -1,6 +1,7 @@
 import { listEquipment } from '../../equipment/equipment-repository';
 import type { Table } from '../spreadsheets/table-types';
-import { compareTexts, createLedgerTable, type LedgerRequest } from './ledger-table';
+import { compareTexts } from '../text-order';
+import { createLedgerTable, type LedgerRequest } from './ledger-table';
 
 /** The equipment import reads these headers and status names. */
 export function createEquipmentLedger(request: LedgerRequest): Table {

@@ -1,11 +1,9 @@
 import { setImmediate } from 'node:timers/promises';
-import type { Page } from '@plant-safety/domain/records/list-schemas';
 import type { Instant } from '@plant-safety/domain/time/instant';
 import { toLocalDateTime } from '@plant-safety/domain/time/plant-time';
-import type { Transaction } from '../../../database/tables';
+import { readBatches, type BatchQuery } from '../batch-reader';
 import type { ExportContext, ReadRunner } from '../export-context';
 import type { ResolvedFilter } from '../export-filter';
-import type { BatchFilter } from '../export-repository';
 import type { Cell, Table, TableColumn } from '../spreadsheets/table-types';
 
 const BATCH_SIZE = 500;
@@ -21,31 +19,14 @@ export interface LedgerColumn<Row> extends TableColumn {
 
 interface LedgerDefinition<Row> {
   sheetName: string;
-  listBatch(transaction: Transaction, filter: BatchFilter): Promise<Page<Row>>;
+  listBatch: BatchQuery<Row>;
   /** For a register, which is small enough to sort in memory. Other ledgers are newest first. */
   compareRows?(first: Row, second: Row): number;
   columns: LedgerColumn<Row>[];
 }
 
-/** Orders `P-9` before `P-10`, and Chinese by Pinyin. */
-export const compareTexts = new Intl.Collator('zh', { numeric: true }).compare;
-
 export function toTimeCell(instant: Instant | null | undefined, timeZone: string): Cell {
   return instant ? toLocalDateTime(instant, timeZone) : null;
-}
-
-/** Each batch has its own transaction, so a slow download holds no database connection. */
-async function* readBatches<Row>(
-  { runRead, filter }: LedgerRequest,
-  ledger: LedgerDefinition<Row>,
-): AsyncGenerator<Row[]> {
-  let cursor: string | undefined;
-  do {
-    const batchFilter = { ...filter, limit: BATCH_SIZE, cursor };
-    const page = await runRead(({ transaction }) => ledger.listBatch(transaction, batchFilter));
-    yield page.items;
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
 }
 
 async function* sortBatches<Row>(
@@ -62,7 +43,7 @@ async function* sortBatches<Row>(
 }
 
 async function* readCells<Row>(request: LedgerRequest, ledger: LedgerDefinition<Row>): AsyncGenerator<Cell[][]> {
-  const batches = readBatches(request, ledger);
+  const batches = readBatches(request.runRead, ledger.listBatch, { ...request.filter, limit: BATCH_SIZE });
   for await (const rows of ledger.compareRows ? sortBatches(batches, ledger.compareRows) : batches) {
     yield rows.map((row) => ledger.columns.map((column) => column.getCell(row)));
   }

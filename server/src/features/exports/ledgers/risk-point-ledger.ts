@@ -1,6 +1,7 @@
 import { listRiskPoints } from '../../risk-points/risk-point-repository';
 import type { Table } from '../spreadsheets/table-types';
-import { compareTexts, createLedgerTable, type LedgerRequest } from './ledger-table';
+import { compareTexts } from '../text-order';
+import { createLedgerTable, type LedgerRequest } from './ledger-table';
 
 /** The risk point import reads these headers. A list has one item per line of its cell. */
 export function createRiskPointLedger(request: LedgerRequest): Table {

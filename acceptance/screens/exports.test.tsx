@@ -1,0 +1,93 @@
+import { createDraftPermit } from '@plant-safety/server/test/features/permits/permit-fixtures';
+import { createRoute } from '@plant-safety/server/test/features/rounds/round-fixtures';
+import { screen, waitFor } from '@testing-library/react-native';
+import { chooseOption, enterText, pressControl } from '../support/app-actions';
+import { launchApp, setUpServer } from '../support/app-launcher';
+
+const server = setUpServer();
+let plant;
+
+beforeEach(async () => {
+  plant = await server.createPlant();
+});
+
+async function waitForSharedFile(phone) {
+  await waitFor(() => expect(phone.sharedFiles).toHaveLength(1));
+  const [{ content, ...file }] = phone.sharedFiles;
+  return { ...file, text: Buffer.from(content).toString() };
+}
+
+test('a ledger opens in the share sheet', async () => {
+  await plant.addEquipment();
+  const phone = await launchApp(server, { user: plant.admin, url: '/exports' });
+
+  await pressControl(/^Equipment/);
+  await pressControl(/^CSV/, 'radio');
+  await pressControl('Export');
+
+  expect(await waitForSharedFile(phone)).toEqual({
+    displayName: 'Equipment.csv',
+    contentType: 'text/csv',
+    text: expect.stringContaining('P-201A,Methanol feed pump,Pump house,Running'),
+  });
+});
+
+test("an earlier month's hot work permits are shared as one PDF", async () => {
+  await createDraftPermit(plant);
+  server.clock.setTime('2027-03-15T02:00:00.000Z');
+  const phone = await launchApp(server, { user: await server.logInUser(plant.admin), url: '/exports/permits' });
+
+  await chooseOption('Period', 'Jan 2027');
+  await chooseOption('Type of work', 'Hot work');
+  await pressControl('Export');
+
+  expect(await waitForSharedFile(phone)).toMatchObject({
+    displayName: 'Work-permits_Hot-work_2027-01-01_2027-01-31.pdf',
+    text: expect.stringMatching(/^%PDF/),
+  });
+});
+
+test('a refusal stays on the screen until a choice changes', async () => {
+  await launchApp(server, { user: plant.admin, url: '/exports/permits' });
+  await pressControl('Export');
+  await screen.findByText(/No permits match/);
+
+  await chooseOption('Period', 'Last month');
+
+  expect(screen.queryByText(/No permits match/)).toBeNull();
+});
+
+test('a period that ends before it starts cannot be exported', async () => {
+  await launchApp(server, { user: plant.admin, url: '/exports/hazards' });
+
+  await chooseOption('Period', 'Choose dates');
+  await pressControl(/^To:/);
+  await enterText('Simulated picker', '2026-12-01');
+
+  expect(screen.getByRole('button', { name: 'Export' })).toBeDisabled();
+});
+
+test('an export says that it needs a connection', async () => {
+  const phone = await launchApp(server, { user: plant.admin, url: '/exports/hazards' });
+  phone.setOnline(false);
+
+  await pressControl('Export');
+
+  expect(await screen.findByText('This needs a connection. Try again when you have signal.')).toBeVisible();
+});
+
+test('a worker cannot open the exports', async () => {
+  await launchApp(server, { user: plant.worker, url: '/exports' });
+
+  expect(await screen.findByText('Not allowed for your role')).toBeVisible();
+});
+
+test("a route's labels open in the share sheet", async () => {
+  const route = await createRoute(plant);
+  const phone = await launchApp(server, { user: plant.admin, url: `/labels?routeId=${route.id}` });
+  await screen.findByText('2 labels · 1 sheet');
+
+  await pressControl('Print or share PDF');
+
+  expect(await waitForSharedFile(phone)).toMatchObject({ displayName: 'QR-labels_Reactor-round.pdf' });
+});
