@@ -22,7 +22,12 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
-      args: ['--disable-gpu', '--disable-quic'],
+      // The omnibox features start two more renderer processes for each simulated phone.
+      args: [
+        '--disable-gpu',
+        '--disable-quic',
+        '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,MediaRouter,OptimizationHints,NetworkTimeServiceQuerying,AimEnabled,PreconnectToSearch',
+      ],
     },
   },
   projects: [
