@@ -35,6 +35,6 @@ test('recording a renewal supersedes an expired certificate', async () => {
   await pressControl('Record a renewal');
   await saveWithExpiryDate('2030-01-11');
 
-  expect(await screen.findByText('Valid to 11 Jan 2030')).toBeVisible();
+  expect(await screen.findByText('Valid until 11 Jan 2030')).toBeVisible();
   expect(screen.queryByText('Blocks permit work')).toBeNull();
 });

@@ -1,4 +1,5 @@
 import { normalizeSearchText } from '../search/search-text';
+import { compareInstants } from '../time/instant';
 import { countDays, type LocalDate } from '../time/plant-time';
 import type { Certificate } from './certificate-schema';
 
@@ -16,7 +17,7 @@ export function getExpiryState(expiresOn: LocalDate, date: LocalDate): ExpirySta
 }
 
 export function compareExpiryDates(first: Certificate, second: Certificate): number {
-  return countDays(second.expiresOn, first.expiresOn);
+  return countDays(second.expiresOn, first.expiresOn) || compareInstants(first.createdAt, second.createdAt);
 }
 
 function getRenewalKey({ holderId, kind, kindName }: Certificate): string {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { getCertificateStatus } from '../../src/certificates/certificate-status';
+import { findRenewal, getCertificateStatus } from '../../src/certificates/certificate-status';
 import { NOW } from '../users/user-factory';
 import { buildCertificate, HOLDER_ID } from './certificate-factory';
 
@@ -52,4 +52,16 @@ test.each([
   const expiredFields = { kind: 'other', kindName: 'Boiler operator', expiresOn: YESTERDAY };
 
   expect(getStatus(expiredFields, { kind: 'other', kindName }).state).toBe(expectedState);
+});
+
+test('the renewal of a certificate is the one of its kind that expires last', () => {
+  const certificates = ['2024-01-01', '2030-01-01', '2027-01-01'].map((expiresOn) => buildCertificate({ expiresOn }));
+
+  expect(findRenewal(certificates, certificates[0])).toBe(certificates[1]);
+});
+
+test('an earlier certificate is not the renewal of an archived one', () => {
+  const archivedCertificate = buildCertificate({ archivedAt: NOW });
+
+  expect(findRenewal([buildCertificate({ expiresOn: YESTERDAY })], archivedCertificate)).toBeUndefined();
 });

@@ -61,7 +61,7 @@ export const certificateMessages = {
   },
   statuses: {
     none: ['No certificate', '无证书'],
-    valid: ['Valid to {{date}}', '有效期至 {{date}}'],
+    valid: ['Valid until {{date}}', '有效期至 {{date}}'],
     expiring: ['Expires {{date}}', '{{date}}到期'],
     expired: ['Expired {{date}}', '{{date}}已过期'],
   },

@@ -9,9 +9,10 @@ export const trainingMessages = {
     'Write a course with a short quiz, and assign it to your people.',
     '编写课程和测验，并指派给需要学习的人员。',
   ],
+  dueCourses: ['Due', '待完成'],
   otherCourses: ['Assigned to others', '其他人员的课程'],
   states: {
-    due: ['Due', '待学习'],
+    due: ['To do', '待学习'],
     overdue: ['Overdue', '已逾期'],
     expiring: ['Expiring', '即将到期'],
     expired: ['Expired', '已过期'],
@@ -79,7 +80,7 @@ export const trainingMessages = {
     chosenOption: ['You answered: {{option}}', '您的答案：{{option}}'],
     correctOption: ['Correct: {{option}}', '正确答案：{{option}}'],
     readAgain: ['Go through the course again', '再学习一遍课程'],
-    answersHidden: ['The right answers are shown once you pass.', '通过后才会显示正确答案。'],
+    answersHidden: ['Answers are shown once you pass', '通过后才会显示正确答案'],
   },
   record: {
     title: ['My training record', '我的培训档案'],

@@ -26,7 +26,7 @@ import { QuizFooter } from './quiz-footer';
 import { StatisticCard } from './statistic-card';
 import { TRAINING_TONES, TrainingStateBadge } from './training-badges';
 import { getCoursePath, openCourseProgress, openMyTrainingRecord } from './training-navigation';
-import { TrainingRecordRow } from './training-rows';
+import { AttemptRow } from './training-rows';
 import { useDeadlineText } from './training-status-line';
 import { useMaterialFile } from './use-material-file';
 import { useMyCourses, useMyTrainingRecords } from './use-training';
@@ -67,7 +67,7 @@ function AttemptSection({ courseId }: { courseId: string }): ReactElement | null
     <Section title={t('training.detail.attempts')} link={{ label: t('common.seeAll'), onPress: openMyTrainingRecord }}>
       <ListCard>
         {records.slice(0, MAX_LISTED_ATTEMPT_COUNT).map((record) => (
-          <TrainingRecordRow key={record.id} record={record} />
+          <AttemptRow key={record.id} record={record} />
         ))}
       </ListCard>
     </Section>

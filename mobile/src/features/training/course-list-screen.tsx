@@ -1,12 +1,7 @@
 import { compareNewestFirst } from '@plant-safety/domain/time/instant';
 import type { Course } from '@plant-safety/domain/training/course-schema';
 import { canEditCourses, canReadTrainingProgress } from '@plant-safety/domain/training/training-permissions';
-import {
-  compareTrainingStatuses,
-  hasValidPass,
-  isTrainingDue,
-  type TrainingStatus,
-} from '@plant-safety/domain/training/training-status';
+import { compareTrainingStatuses, hasValidPass, isTrainingDue } from '@plant-safety/domain/training/training-status';
 import { router } from 'expo-router';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import type { ReactElement } from 'react';
@@ -25,13 +20,13 @@ export function CourseListScreen(): ReactElement {
   const canEdit = canEditCourses(user);
   const statusByCourseId = new Map(useMyCourses().map((myCourse) => [myCourse.course.id, myCourse]));
 
-  function createView(key: 'due' | 'passed', matchesStatus: (status: TrainingStatus) => boolean): ListView<Course> {
+  function createView(key: 'due' | 'passed', label: string): ListView<Course> {
     return {
       key,
-      label: t(`training.states.${key}`),
+      label,
       matches(course) {
         const status = statusByCourseId.get(course.id);
-        return status !== undefined && matchesStatus(status);
+        return status !== undefined && isTrainingDue(status) === (key === 'due');
       },
     };
   }
@@ -47,7 +42,7 @@ export function CourseListScreen(): ReactElement {
   function getSectionTitle(course: Course): string {
     const status = statusByCourseId.get(course.id);
     if (!status) return t('training.otherCourses');
-    return t(`training.states.${hasValidPass(status) ? status.state : 'due'}`);
+    return t(hasValidPass(status) ? `training.states.${status.state}` : 'training.dueCourses');
   }
 
   return (
@@ -56,8 +51,8 @@ export function CourseListScreen(): ReactElement {
       recordType="course"
       views={[
         { key: 'all', label: t('common.all'), matches: () => true },
-        createView('due', isTrainingDue),
-        createView('passed', hasValidPass),
+        createView('due', t('training.dueCourses')),
+        createView('passed', t('training.states.passed')),
       ]}
       menuItems={[
         { label: t('training.record.title'), icon: RECORD_ICONS.training_record, onPress: openMyTrainingRecord },

@@ -21,9 +21,9 @@ function PdfMaterial({ courseId, materialUrl }: { courseId: string; materialUrl:
   const { uri, error, downloadAgain } = useMaterialFile(courseId, materialUrl, { shouldDownload: true });
   const [isUnreadable, setIsUnreadable] = useState(false);
 
-  function retryDownload(): Promise<unknown> {
+  async function retryDownload(): Promise<void> {
+    await downloadAgain();
     setIsUnreadable(false);
-    return downloadAgain();
   }
 
   if (isUnreadable) {

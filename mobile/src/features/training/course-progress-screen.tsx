@@ -84,7 +84,7 @@ function CourseProgressList({ course }: { course: Course }): ReactElement {
           />
         )}
         getSectionTitle={(assignment) =>
-          t(isTrainingDue(assignment) ? 'training.states.due' : 'training.states.passed')
+          t(isTrainingDue(assignment) ? 'training.dueCourses' : 'training.states.passed')
         }
         header={header}
         emptyState={<ProgressPlaceholder query={query} />}

@@ -1,6 +1,7 @@
 import { normalizeSearchText } from '@plant-safety/domain/search/search-text';
 import { canReadTrainingProgress } from '@plant-safety/domain/training/training-permissions';
 import type { TrainingCompletion, TrainingCounts } from '@plant-safety/domain/training/training-progress';
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslate } from '../../session/use-account';
 import { useOnlineQuery } from '../../session/use-online-query';
@@ -15,6 +16,7 @@ import { Screen } from '../../ui/screens/screen';
 import { SearchField } from '../../ui/search-field';
 import { NoMatchState } from '../../ui/states/error-state';
 import { spacing } from '../../ui/theme';
+import { AreaChipBar } from '../areas/area-chip-bar';
 import { CompletionCard, CompletionRow, ProgressPlaceholder } from './completion-views';
 import { openCourseProgress, openLearnerProgress } from './training-navigation';
 
@@ -36,7 +38,8 @@ function TrainingProgress(): ReactElement {
   const t = useTranslate();
   const courseTable = useRecordTable('course');
   const userTable = useRecordTable('user');
-  const query = useOnlineQuery<TrainingCompletion>('/training-progress');
+  const [areaId, setAreaId] = useState(useLocalSearchParams<{ areaId?: string }>().areaId ?? null);
+  const query = useOnlineQuery<TrainingCompletion>('/training-progress', { areaId });
   const [grouping, setGrouping] = useState<Grouping>('courses');
   const [search, setSearch] = useState('');
   const isByCourse = grouping === 'courses';
@@ -47,20 +50,21 @@ function TrainingProgress(): ReactElement {
     .filter(({ name }) => normalizeSearchText(name).includes(normalizeSearchText(search)))
     .sort(compareGroups);
 
-  const summary = (
+  const header = (
     <Column style={{ paddingBottom: spacing.md }}>
-      {query.data && <CompletionCard label={t('training.progress.completion')} counts={query.data} />}
+      {query.data && search === '' && <CompletionCard label={t('training.progress.completion')} counts={query.data} />}
+      <ChipBar
+        options={GROUPINGS.map((value) => ({ value, label: t(`training.progress.groupings.${value}`) }))}
+        value={grouping}
+        onChange={setGrouping}
+      />
     </Column>
   );
   return (
     <Screen title={t('training.progress.title')} isScrollable={false}>
       <Column style={{ paddingHorizontal: spacing.lg, paddingBottom: spacing.md }}>
         <SearchField placeholder={t('common.search')} value={search} onChange={setSearch} />
-        <ChipBar
-          options={GROUPINGS.map((value) => ({ value, label: t(`training.progress.groupings.${value}`) }))}
-          value={grouping}
-          onChange={setGrouping}
-        />
+        <AreaChipBar value={areaId} onChange={setAreaId} />
       </Column>
       <CardList
         key={grouping}
@@ -74,7 +78,7 @@ function TrainingProgress(): ReactElement {
             onPress={() => openGroup(group.id)}
           />
         )}
-        header={search === '' ? summary : undefined}
+        header={header}
         emptyState={query.data && search !== '' ? <NoMatchState /> : <ProgressPlaceholder query={query} />}
         onRefresh={() => query.refetch({ throwOnError: true })}
       />

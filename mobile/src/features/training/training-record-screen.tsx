@@ -16,9 +16,12 @@ import { useMyClassHours, useMyCourses, useMyTrainingRecords } from './use-train
 export function TrainingRecordScreen(): ReactElement {
   const t = useTranslate();
   const { engine } = useSession();
-  const header = (
+  const records = useMyTrainingRecords();
+  const classHours = useMyClassHours();
+  const myCourses = useMyCourses();
+  const summary = (
     <Column style={{ paddingBottom: spacing.md }}>
-      <LearnerSummary classHours={useMyClassHours()} statuses={useMyCourses()} />
+      <LearnerSummary classHours={classHours} statuses={myCourses} />
     </Column>
   );
   const emptyState = (
@@ -33,11 +36,11 @@ export function TrainingRecordScreen(): ReactElement {
   return (
     <Screen title={t('training.record.title')} isScrollable={false}>
       <CardList
-        items={useMyTrainingRecords()}
+        items={records}
         getKey={(record) => record.id}
         renderRow={(record) => <TrainingRecordRow record={record} />}
         getSectionTitle={() => t('training.record.attempts')}
-        header={header}
+        header={records.length > 0 ? summary : undefined}
         emptyState={emptyState}
         onRefresh={() => engine.synchronize()}
       />

@@ -55,6 +55,20 @@ export function TrainingRecordRow({ record }: { record: TrainingRecord }): React
   );
 }
 
+/** A record within its course's screen, where the course title would be redundant. */
+export function AttemptRow({ record }: { record: TrainingRecord }): ReactElement {
+  const t = useTranslate();
+  const { formatDateTime } = useTimeFormatter();
+  return (
+    <ListRow
+      title={t(record.passed ? 'training.states.passed' : 'training.result.failed')}
+      subtitle={formatDateTime(record.at)}
+      leading={<ScoreRing size="small" score={record.score} passed={record.passed} />}
+      onPress={() => openRecord('training_record', record.id)}
+    />
+  );
+}
+
 export function MyTrainingRecordRow(): ReactElement {
   const t = useTranslate();
   return (

@@ -47,9 +47,6 @@ export function useMaterialFile(
   return {
     uri,
     error: isFetching ? null : error,
-    downloadAgain() {
-      files.deleteFile(fileName);
-      return refetch({ throwOnError: true });
-    },
+    downloadAgain: () => refetch({ throwOnError: true }),
   };
 }

@@ -106,3 +106,10 @@ test.each([
 
   expect((await listNotificationTitles(plant.worker, course.id)).includes(REMINDER_TITLE)).toBe(isExpected);
 });
+
+test('assigneeIds omits a deactivated member', async () => {
+  const { id } = await createCourse(plant);
+  await plant.admin.post(`/users/${plant.worker.id}/deactivate`);
+
+  expect(await plant.admin.get(`/courses/${id}`)).toMatchObject({ assigneeIds: [] });
+});
