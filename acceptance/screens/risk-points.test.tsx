@@ -2,6 +2,7 @@ import { createRiskPoint } from '@plant-safety/server/test/features/risk-points/
 import {
   createRound,
   createRoute,
+  LEAK_CHECKPOINT,
   recordResult,
   TEMPERATURE_CHECKPOINT,
 } from '@plant-safety/server/test/features/rounds/round-fixtures';
@@ -61,4 +62,16 @@ test('offline, a risk point shows its last stored check', async () => {
   await pressControl(/Runaway reaction/);
 
   expect(await screen.findByText('85 °C')).toBeVisible();
+});
+
+test('a later normal result of another checkpoint does not hide an abnormal one', async () => {
+  const { id: riskPointId } = await createRiskPoint(plant);
+  const checkpoints = [TEMPERATURE_CHECKPOINT, LEAK_CHECKPOINT].map((checkpoint) => ({ ...checkpoint, riskPointId }));
+  const { route, round } = await createRound(plant, { checkpoints });
+  await recordResult(plant.worker, round, route.checkpoints[0], 120);
+  await recordResult(plant.worker, round, route.checkpoints[1], true);
+
+  await launchApp(server, { user: plant.admin, url: `/risk-points/${riskPointId}` });
+
+  expect(await screen.findByText('120 °C')).toBeVisible();
 });

@@ -14,7 +14,7 @@ const DEMO_RISK_POINTS: DemoRiskPoint[] = [
     severity: 5,
     tags: ['R-101', 'P-101A'],
     measures: [
-      'Jacket outlet stays between 60 and 100 °C',
+      'Jacket outlet stays below 100 °C',
       'High-temperature trip in service',
       'Jacket circulation pump runs smoothly',
       'Standby pump lined up',

@@ -25,21 +25,25 @@ function SectionPlaceholder({ list, emptyText }: { list: OnlineList<unknown>; em
   );
 }
 
-/** The newer of the server's last result and the stored ones, which include unsent results. */
+/** The last result of each checkpoint, so that a normal result never hides an abnormal one beside it. */
 export function LastCheckSection({ riskPointId }: { riskPointId: string }): ReactElement {
   const t = useTranslate();
-  const serverResults = useOnlineList<Result>('/results', { riskPointId, limit: 1 });
-  const storedResults = useStoredRecords('round').flatMap(({ results }) =>
-    results.filter((result) => result.riskPointId === riskPointId),
+  const serverResults = useOnlineList<Result>('/results', { riskPointId });
+  const storedResults = useStoredRecords('round').flatMap((round) =>
+    round.results.filter((result) => result.riskPointId === riskPointId),
   );
-  const lastResult = [...serverResults.items, ...storedResults]
-    .sort((first, second) => compareInstants(first.at, second.at))
-    .at(-1);
+  const results = [...serverResults.items]
+    .reverse()
+    .concat(storedResults)
+    .sort((first, second) => compareInstants(first.at, second.at));
+  const lastResults = [...new Map(results.map((result) => [result.checkpointId, result])).values()];
   return (
     <Section title={t('riskPoints.lastCheck')}>
-      {lastResult ? (
+      {lastResults.length > 0 ? (
         <ListCard>
-          <ResultRow result={lastResult} onPress={() => openRecord('round', lastResult.roundId)} />
+          {lastResults.map((result) => (
+            <ResultRow key={result.id} result={result} onPress={() => openRecord('round', result.roundId)} />
+          ))}
         </ListCard>
       ) : (
         <SectionPlaceholder list={serverResults} emptyText={t('riskPoints.neverChecked')} />

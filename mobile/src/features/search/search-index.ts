@@ -49,7 +49,21 @@ interface SearchEntry<Item> {
   text: string;
 }
 
-/** Normalizes each unarchived record once, so that a keystroke only compares strings. */
+// The store replaces a record when it changes, so a cached value is never outdated.
+const normalizedTextCache = new WeakMap<object, string[]>();
+
+function listNormalizedTexts<Item extends object>(record: Item, { listTexts }: SearchDefinition<Item>): string[] {
+  const texts = normalizedTextCache.get(record) ?? listTexts(record).map((text) => normalizeSearchText(text ?? ''));
+  normalizedTextCache.set(record, texts);
+  return texts;
+}
+
+function getNormalizedTag(equipmentId: string | null, equipmentTable: RecordTable<'equipment'>): string | undefined {
+  const equipment = equipmentId === null ? undefined : equipmentTable.get(equipmentId);
+  return equipment && listNormalizedTexts(equipment, DEFINITIONS.equipment)[0];
+}
+
+/** The unarchived records in result order, so that a keystroke only compares strings. */
 export function buildSearchIndex<Type extends SearchType>(
   recordType: Type,
   table: RecordTable<Type>,
@@ -60,8 +74,8 @@ export function buildSearchIndex<Type extends SearchType>(
     .filter((record) => !('archivedAt' in record && record.archivedAt))
     .sort(definition.compareRecords)
     .map((record) => {
-      const tags = definition.listEquipmentIds(record).map((id) => id && equipmentTable.get(id)?.tag);
-      return { record, text: normalizeSearchText([...definition.listTexts(record), ...tags].join('|')) };
+      const tags = definition.listEquipmentIds(record).map((id) => getNormalizedTag(id, equipmentTable));
+      return { record, text: [...listNormalizedTexts(record, definition), ...tags].join('|') };
     });
 }
 

@@ -13,7 +13,6 @@ import { assertAllowed } from '@plant-safety/domain/records/record-assertions';
 import { addDays, toInstant, toLocalDate, type LocalDate } from '@plant-safety/domain/time/plant-time';
 import type { RequestContext } from '../../database/transaction-context';
 import { getPlant } from '../plants/plant-repository';
-import { getTrainingCompletion } from '../training/training-progress-service';
 import {
   countFigureByDate,
   countFigures,
@@ -22,6 +21,7 @@ import {
   selectFigurePage,
 } from './dashboard-repository';
 import type { FigureScope, Period } from './figure-queries';
+import { countTrainingAssignments } from './training-counts';
 
 function createPeriod(lastDate: LocalDate, timeZone: string): Period {
   const firstDate = addDays(lastDate, 1 - PERIOD_DAY_COUNT);
@@ -52,7 +52,6 @@ export async function getDashboard(context: RequestContext, filter: DashboardFil
   const counts = await countFigures(transaction, FIGURES, scope);
   const previousScope = { ...scope, ...getPreviousPeriod(scope) };
   const previousCounts = await countFigures(transaction, ['completedRounds', 'missedRounds'], previousScope);
-  const { courses, users, ...training } = await getTrainingCompletion(context, filter.areaId);
   return {
     computedAt: now,
     counts,
@@ -69,7 +68,7 @@ export async function getDashboard(context: RequestContext, filter: DashboardFil
     },
     openHazardsByArea: await countOpenHazardsByArea(transaction, scope),
     repeatedHazards: await countRepeatedHazards(transaction, scope),
-    training,
+    training: await countTrainingAssignments(transaction, scope),
   };
 }
 

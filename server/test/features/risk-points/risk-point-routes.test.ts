@@ -118,3 +118,11 @@ test.each([
 
   expect(await getFailure(plant.admin, path, buildInput(id))).toBe('404 unknown_reference');
 });
+
+test("a deactivated owner's risk points pass to the successor", async () => {
+  const owner = await plant.addMember();
+  const { id } = await createRiskPoint(plant, { ownerId: owner.id });
+  await plant.admin.post(`/users/${owner.id}/deactivate`, { successorId: plant.worker.id });
+
+  expect((await plant.admin.get(`/risk-points/${id}`)).ownerId).toBe(plant.worker.id);
+});
