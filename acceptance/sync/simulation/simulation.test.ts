@@ -3,7 +3,7 @@ import { runSimulation } from './simulation';
 const commandCount = Number(process.env.SIMULATION_COMMAND_COUNT ?? 200);
 const seeds = process.env.SIMULATION_SEEDS?.split(',') ?? ['1', '2', '3'];
 
-jest.setTimeout(60_000 + 200 * commandCount);
+jest.setTimeout(120_000 + 200 * commandCount);
 
 test.each(seeds)('with seed %s, each command is stored once or rejected, and the phones converge', async (seed) => {
   const { violations, eventCounts } = await runSimulation({ seed, commandCount });

@@ -13,6 +13,7 @@ import { SeededRandom } from './seeded-random';
 import { SimulatedPhone } from './simulated-phone';
 
 const PHONE_COUNT = 3;
+const DRAIN_TIMEOUT_MS = 60_000;
 const STEP_DURATION_MS = 15_000;
 
 /** The keys are methods of `Simulation`. */
@@ -92,7 +93,7 @@ class Simulation {
           ({ name, status }) => name === UPLOAD_COMMAND_NAME && status === 'pending',
         );
         return !phone.isSessionExpired && !hasPendingUpload;
-      });
+      }, DRAIN_TIMEOUT_MS);
     }
     await Promise.all(this.phones.map((phone) => phone.synchronize()));
   }

@@ -16,16 +16,18 @@ import { CardList } from '../../ui/card-list';
 import { IconTile } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
+import { openRecord } from '../../ui/navigation';
 import { Notice } from '../../ui/notice';
 import { Photo } from '../../ui/photos/photo';
 import { RECORD_ICONS } from '../../ui/records/record-icons';
 import { ActionFooter } from '../../ui/screens/action-footer';
-import { Screen } from '../../ui/screens/screen';
+import { Screen, ScreenBannerContext } from '../../ui/screens/screen';
 import { ConfirmSheet } from '../../ui/sheets/confirm-sheet';
 import { EmptyState } from '../../ui/states/empty-state';
 import { joinFacts, Text } from '../../ui/text';
 import { spacing } from '../../ui/theme';
 import { formatCommandContent, formatCommandTarget } from './command-content';
+import { SyncBanner } from './sync-banner';
 
 function RejectionPanel({ command }: { command: OutboxCommand }): ReactElement {
   const t = useTranslate();
@@ -72,6 +74,7 @@ function CommandRow({ command }: { command: OutboxCommand }): ReactElement {
         title={target || label}
         subtitle={joinFacts(target && label, formatDateTime(command.capturedAt))}
         leading={leading}
+        onPress={record && (() => openRecord(command.recordType, record.id))}
       >
         {content !== '' && (
           <Text variant="secondary" color="text" selectable>
@@ -92,21 +95,25 @@ export function OutboxScreen(): ReactElement {
   const pendingCommands = commands.filter(({ status }) => status === 'pending');
   const sendButton = { label: t('outbox.sendNow'), icon: RefreshCw, onPress: () => engine.synchronize() };
   return (
-    <Screen
-      title={t('outbox.title')}
-      isScrollable={false}
-      footer={pendingCommands.length > 0 && <ActionFooter buttons={[sendButton]} />}
-    >
-      <CardList
-        items={[...rejectedCommands, ...pendingCommands]}
-        getKey={(command) => command.id}
-        getSectionTitle={({ status }) => t(status === 'rejected' ? 'outbox.status.rejected' : 'outbox.status.pending')}
-        renderRow={(command) => <CommandRow command={command} />}
-        emptyState={
-          <EmptyState icon={CloudCheck} tone="success" title={t('outbox.emptyTitle')} text={t('outbox.emptyText')} />
-        }
-        onRefresh={() => engine.synchronize()}
-      />
-    </Screen>
+    <ScreenBannerContext value={<SyncBanner isOnOutboxScreen />}>
+      <Screen
+        title={t('outbox.title')}
+        isScrollable={false}
+        footer={pendingCommands.length > 0 && <ActionFooter buttons={[sendButton]} />}
+      >
+        <CardList
+          items={[...rejectedCommands, ...pendingCommands]}
+          getKey={(command) => command.id}
+          getSectionTitle={({ status }) =>
+            t(status === 'rejected' ? 'outbox.status.rejected' : 'outbox.status.pending')
+          }
+          renderRow={(command) => <CommandRow command={command} />}
+          emptyState={
+            <EmptyState icon={CloudCheck} tone="success" title={t('outbox.emptyTitle')} text={t('outbox.emptyText')} />
+          }
+          onRefresh={() => engine.synchronize()}
+        />
+      </Screen>
+    </ScreenBannerContext>
   );
 }

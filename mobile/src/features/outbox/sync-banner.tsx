@@ -13,17 +13,26 @@ function openOutbox(): void {
   router.navigate('/outbox');
 }
 
-export function SyncBanner(): ReactElement | null {
+/** The outbox screen lists the rejected items itself, and needs no link to itself. */
+export function SyncBanner({ isOnOutboxScreen }: { isOnOutboxScreen?: boolean }): ReactElement | null {
   const t = useTranslate();
   const isOnline = usePlantState((state) => state.isOnline);
   const { pendingCount, rejectedCount } = useOutboxCounts();
-  if (isOnline && rejectedCount === 0) return null;
+  const showsRejections = rejectedCount > 0 && !isOnOutboxScreen;
+  if (isOnline && !showsRejections) return null;
   const offlineTitle =
     pendingCount > 0 ? t('outbox.banner.waiting', { count: pendingCount }) : t('outbox.banner.offline');
   return (
     <Column aria-live="polite" gap="sm" style={{ paddingHorizontal: spacing.lg, paddingBottom: spacing.md }}>
-      {!isOnline && <Notice tone="inverse" icon={CloudOff} title={offlineTitle} onPress={openOutbox} />}
-      {rejectedCount > 0 && (
+      {!isOnline && (
+        <Notice
+          tone="inverse"
+          icon={CloudOff}
+          title={offlineTitle}
+          onPress={isOnOutboxScreen ? undefined : openOutbox}
+        />
+      )}
+      {showsRejections && (
         <Notice
           tone="danger"
           icon={CircleAlert}
