@@ -1,10 +1,13 @@
 import { canReadDashboard } from '@plant-safety/domain/dashboard/dashboard-permissions';
+import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
+import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslate } from '../../session/use-account';
 import { useTimeFormatter } from '../../session/use-time-formatter';
+import { IconButton } from '../../ui/button';
 import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { RoleGuard } from '../../ui/screens/role-guard';
@@ -67,7 +70,11 @@ function PlantDashboard(): ReactElement {
   const startRefresh = (): void => void refresh.run();
   const placeholder = error ? <ErrorState error={error} onRetry={reload} /> : <LoadingSkeleton />;
   return (
-    <Screen title={t('dashboard.title')} isScrollable={false}>
+    <Screen
+      title={t('dashboard.title')}
+      headerAction={<IconButton icon={Share} label={t('exports.title')} onPress={() => router.push('/exports')} />}
+      isScrollable={false}
+    >
       <Column style={styles.filters}>
         <AreaChipBar value={selectedAreaId} onChange={setSelectedAreaId} />
       </Column>

@@ -3,10 +3,10 @@ import type { LocalDate } from '@plant-safety/domain/time/plant-time';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslate } from '../../session/use-account';
-import { useTimeFormatter } from '../../session/use-time-formatter';
 import { getCountAxisRange, getPercentageAxisRange } from '../../ui/charts/chart-axis';
 import { ChartCard } from '../../ui/charts/chart-card';
 import { LegendSwatch } from '../../ui/charts/legend-swatch';
+import { useAxisDateFormatter } from '../../ui/charts/use-axis-date-formatter';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
 import { joinFacts, Text } from '../../ui/text';
@@ -37,8 +37,8 @@ function SeriesTotal({
 }
 
 function useDateLabels(dates: LocalDate[]): (index: number) => string {
-  const { formatDay, today } = useTimeFormatter();
-  return (index) => formatDay(dates[index] ?? today);
+  const formatAxisDate = useAxisDateFormatter();
+  return (index) => (dates[index] ? formatAxisDate(dates[index]) : '');
 }
 
 /** Omits the days on which no round was due. */
@@ -121,6 +121,7 @@ export function PermitsChart(props: DashboardSectionProps): ReactElement {
       summary={getReadout(values.length - 1)}
       summaryColor="textSecondary"
       values={values}
+      hasBars
       range={getCountAxisRange(values)}
       getAxisLabel={getDateLabel}
       getReadout={getReadout}

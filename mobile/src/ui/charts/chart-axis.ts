@@ -3,7 +3,7 @@ export interface ValueRange {
   max: number;
 }
 
-const STEP_MULTIPLES = [1, 2, 2.5, 4, 5, 10, 20];
+const STEP_MULTIPLES = [1, 2, 2.5, 4, 5, 6, 8, 10, 20];
 
 /** The smallest range of two round steps that contains `values`. */
 export function getAxisRange(values: number[]): ValueRange {

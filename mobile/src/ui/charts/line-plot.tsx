@@ -1,6 +1,7 @@
 import { formatDecimal } from '@plant-safety/domain/numbers/decimal-text';
 import { useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ReduceMotion } from 'react-native-reanimated';
 import { LineChart } from 'react-native-wagmi-charts';
 import { Column, Row } from '../layout';
 import { Text } from '../text';
@@ -10,6 +11,8 @@ import type { ValueRange } from './chart-axis';
 export interface LinePlotProps {
   /** At least two, evenly spaced. */
   values: number[];
+  /** Draws `values` as bars instead of a line. */
+  hasBars?: boolean;
   /** A second line with as many values. */
   comparison?: { values: number[]; color: ColorName };
   range: ValueRange;
@@ -27,9 +30,16 @@ const GUTTER = typography.caption.lineHeight / 2;
 /** react-native-wagmi-charts subtracts this from its height for its own axis, which is unused here. */
 const LIBRARY_AXIS_HEIGHT = 40;
 const POINT_SIZE = 10;
+const BAR_WIDTH = 6;
 /** A shorter touch scrolls the screen. */
 const TOUCH_DELAY_MS = 150;
-const PATH_PROPS = { width: 2, showInactivePath: false, pathProps: { isTransitionEnabled: false } };
+const PATH_PROPS = {
+  width: 2,
+  showInactivePath: false,
+  pathProps: { isTransitionEnabled: false },
+  // The library's clip animation lasts 0 ms during a touch, which can divide by zero.
+  animationProps: { reduceMotion: ReduceMotion.Always },
+};
 
 interface SeriesLayerProps extends PropsWithChildren, Pick<LinePlotProps, 'values' | 'range'> {
   width: number;
@@ -52,8 +62,29 @@ function SeriesLayer({ values, range, width, onTouchIndexChange, children }: Ser
   );
 }
 
+function IndexAxis({
+  lastIndex,
+  getAxisLabel,
+}: Pick<LinePlotProps, 'getAxisLabel'> & { lastIndex: number }): ReactElement {
+  const labelProps = { variant: 'caption', fill: true, allowFontScaling: false } as const;
+  return (
+    <Row gap="none">
+      <Text {...labelProps}>{getAxisLabel(0)}</Text>
+      {lastIndex > 1 && (
+        <Text {...labelProps} align="center">
+          {getAxisLabel(Math.round(lastIndex / 2))}
+        </Text>
+      )}
+      <Text {...labelProps} align="right">
+        {getAxisLabel(lastIndex)}
+      </Text>
+    </Row>
+  );
+}
+
 export function LinePlot({
   values,
+  hasBars,
   comparison,
   range,
   axisSuffix = '',
@@ -67,7 +98,6 @@ export function LinePlot({
   const [width, setWidth] = useState(0);
   const ticks = [range.max, (range.min + range.max) / 2, range.min];
   const lastIndex = values.length - 1;
-  const labelIndexes = lastIndex < 2 ? [0, lastIndex] : [0, Math.round(lastIndex / 2), lastIndex];
 
   function getTop(value: number): number {
     return GUTTER + ((range.max - value) / (range.max - range.min)) * (PLOT_HEIGHT - 2 * GUTTER);
@@ -87,6 +117,10 @@ export function LinePlot({
           {ticks.map((tick) => (
             <View key={tick} style={[styles.gridLine, { top: getTop(tick) }]} />
           ))}
+          {hasBars &&
+            values.map((value, index) => (
+              <View key={index} style={[styles.bar, { left: (width * index) / lastIndex, top: getTop(value) }]} />
+            ))}
           {width > 0 && comparison && (
             <SeriesLayer values={comparison.values} range={range} width={width}>
               <LineChart.Path color={colors[comparison.color]} {...PATH_PROPS} />
@@ -94,17 +128,19 @@ export function LinePlot({
           )}
           {width > 0 && (
             <SeriesLayer values={values} range={range} width={width} onTouchIndexChange={onTouchIndexChange}>
-              <LineChart.Path color={colors.brand} {...PATH_PROPS}>
-                <LineChart.Gradient color={colors.brand} />
-                {limits.map(({ value }) => (
-                  <LineChart.HorizontalLine
-                    key={value}
-                    at={{ value }}
-                    color={colors.danger}
-                    lineProps={{ strokeWidth: 1 }}
-                  />
-                ))}
-              </LineChart.Path>
+              {!hasBars && (
+                <LineChart.Path color={colors.brand} {...PATH_PROPS}>
+                  <LineChart.Gradient color={colors.brand} />
+                  {limits.map(({ value }) => (
+                    <LineChart.HorizontalLine
+                      key={value}
+                      at={{ value }}
+                      color={colors.danger}
+                      lineProps={{ strokeWidth: 1 }}
+                    />
+                  ))}
+                </LineChart.Path>
+              )}
               <LineChart.CursorCrosshair color={colors.brand} minDurationMs={TOUCH_DELAY_MS} />
             </SeriesLayer>
           )}
@@ -119,20 +155,19 @@ export function LinePlot({
               {label}
             </Text>
           ))}
-          <View
-            style={[
-              styles.lastPoint,
-              { top: getTop(values[lastIndex] ?? range.min) - POINT_SIZE / 2, backgroundColor: colors[lastPointColor] },
-            ]}
-          />
+          {!hasBars && (
+            <View
+              style={[
+                styles.lastPoint,
+                {
+                  top: getTop(values[lastIndex] ?? range.min) - POINT_SIZE / 2,
+                  backgroundColor: colors[lastPointColor],
+                },
+              ]}
+            />
+          )}
         </View>
-        <Row justify="space-between">
-          {labelIndexes.map((index) => (
-            <Text key={index} variant="caption" allowFontScaling={false}>
-              {getAxisLabel(index)}
-            </Text>
-          ))}
-        </Row>
+        <IndexAxis lastIndex={lastIndex} getAxisLabel={getAxisLabel} />
       </Column>
     </Row>
   );
@@ -141,6 +176,14 @@ export function LinePlot({
 const useStyles = createThemedStyles((colors) => ({
   plot: { height: PLOT_HEIGHT },
   gridLine: { position: 'absolute', left: 0, right: 0, height: 1, backgroundColor: colors.border },
+  bar: {
+    position: 'absolute',
+    bottom: GUTTER,
+    width: BAR_WIDTH,
+    marginLeft: -BAR_WIDTH / 2,
+    borderRadius: 2,
+    backgroundColor: colors.brand,
+  },
   limitLabel: { position: 'absolute', left: spacing.xs, pointerEvents: 'none' },
   lastPoint: {
     position: 'absolute',
