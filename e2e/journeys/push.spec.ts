@@ -1,6 +1,27 @@
 import { registerPreviewPlugins } from '@plant-safety/dev-server/src/preview-plugins';
+import { createPendingPermit } from '@plant-safety/server/test/features/permits/permit-fixtures';
 import { expect } from '@playwright/test';
 import { test } from '../support/fixtures';
+
+test('a supervisor approves a permit from its push in three taps', async ({ server, openPhone, t }) => {
+  const plant = await server.createPlant();
+  const phone = await openPhone(plant.admin, '/me');
+  await phone.tapControl(t('push.turnOn'));
+  await expect(phone.getText(t('push.status.on'))).toBeVisible();
+  await phone.tapControl(t('home.title'));
+  const permit = await createPendingPermit(plant);
+  await expect(phone.getText('Simulated push')).toBeVisible();
+  await phone.captureScreen('push-permit');
+
+  phone.tapCount = 0;
+  await phone.tapControl(t('permits.notifications.submitted'));
+  await phone.tapControl(t('permits.actions.approve'));
+  await expect(phone.page.getByRole('dialog')).toBeVisible();
+  await phone.tapControl(t('permits.actions.approve'));
+
+  await expect.poll(async () => (await plant.admin.get(`/permits/${permit.id}`)).state).toBe('approved');
+  expect(phone.tapCount).toBeLessThanOrEqual(3);
+});
 
 test('a worker turns alerts on from the prompt and receives a test alert', async ({ openPhone, t }) => {
   const phone = await openPhone('worker', '/notifications');

@@ -24,7 +24,8 @@ export const fakeFiles: FileService = {
     storeFile(fileName, file);
     return { name: file.name, byteCount: file.size };
   },
-  writeFile: async (fileName, content) => storeFile(fileName, new Blob([content])),
+  writeFile: async (fileName, content) =>
+    storeFile(fileName, new Blob([content], { type: fileName.endsWith('.pdf') ? 'application/pdf' : '' })),
   findUri: (fileName) => storedFiles.get(fileName)?.uri ?? null,
   findContent: (fileName) => storedFiles.get(fileName)?.content ?? null,
   deleteFile: (fileName) => void storedFiles.delete(fileName),

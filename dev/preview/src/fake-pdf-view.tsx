@@ -2,5 +2,12 @@ import type { PdfViewProps } from '@plant-safety/mobile/src/services/app-service
 import type { ReactElement } from 'react';
 
 export function FakePdfView({ uri }: PdfViewProps): ReactElement {
-  return <object aria-label="PDF" type="application/pdf" data={uri} style={{ flex: 1, width: '100%' }} />;
+  return (
+    <object
+      aria-label="PDF"
+      type="application/pdf"
+      data={`${uri}#toolbar=0&view=FitH`}
+      style={{ flex: 1, width: '100%' }}
+    />
+  );
 }

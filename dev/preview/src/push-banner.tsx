@@ -1,13 +1,13 @@
 import { useEffect, type CSSProperties, type ReactElement } from 'react';
 import { hideBanner, tapBanner, useBanner } from './fake-push';
 
-const VISIBLE_DURATION_MS = 15_000;
+const VISIBLE_DURATION_MS = 30_000;
 
 const bannerStyle: CSSProperties = {
   position: 'fixed',
   // Above react-native-web's modals.
   zIndex: 10_000,
-  top: 8,
+  top: 4,
   left: 8,
   right: 8,
   display: 'flex',
@@ -20,7 +20,7 @@ const buttonStyle: CSSProperties = {
   border: 0,
   background: 'none',
   color: '#FFFFFF',
-  font: '14px/1.35 system-ui, sans-serif',
+  font: '14px/1.35 Roboto, system-ui, sans-serif',
   textAlign: 'left',
   overflowWrap: 'anywhere',
   cursor: 'pointer',

@@ -1,5 +1,5 @@
 import type { Permit } from '@plant-safety/domain/permits/permit-schema';
-import { STARTED_STATES } from '@plant-safety/domain/permits/permit-status';
+import { listCrewIds, STARTED_STATES } from '@plant-safety/domain/permits/permit-status';
 import { getDurationMs, MINUTE_MS, type Instant } from '@plant-safety/domain/time/instant';
 import type { Translate } from '@plant-safety/locales/translator';
 import type { Reminder } from '../../services/app-services';
@@ -31,14 +31,10 @@ function createReminders(permit: Permit, { userId, now, t }: ReminderContext): R
   return [warning, endReminder];
 }
 
-function isCrewMember({ requesterId, attendantId, workers }: Permit, userId: string): boolean {
-  return userId === requesterId || userId === attendantId || workers.some((worker) => worker.userId === userId);
-}
-
 /** A suspended permit counts, because its work can resume while this phone has no connection. */
 export function listPermitReminders(permits: Permit[], context: ReminderContext): Reminder[] {
   return permits
-    .filter((permit) => STARTED_STATES.includes(permit.state) && isCrewMember(permit, context.userId))
+    .filter((permit) => STARTED_STATES.includes(permit.state) && listCrewIds(permit).includes(context.userId))
     .flatMap((permit) => createReminders(permit, context))
     .filter(({ delayMs }) => delayMs > 0)
     .sort((first, second) => first.delayMs - second.delayMs)
