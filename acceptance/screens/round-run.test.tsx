@@ -1,6 +1,7 @@
 import { HOUR_MS } from '@plant-safety/domain/time/instant';
 import { FakePhone } from '@plant-safety/mobile/test/support/fake-phone';
 import { reportHazard } from '@plant-safety/server/test/features/hazards/hazard-fixtures';
+import { createRiskPoint } from '@plant-safety/server/test/features/risk-points/risk-point-fixtures';
 import {
   createRound,
   LEAK_CHECKPOINT,
@@ -113,6 +114,19 @@ describe('readings', () => {
     expect(await screen.findByText('Already reported · HZ-0001')).toBeVisible();
   });
 
+  test('a mistyped abnormal reading can be corrected before the next checkpoint', async () => {
+    const round = await launchNewRun();
+    await scanCode('R-101');
+    await typeReading('820');
+    await pressControl('Next');
+    await pressControl('Edit');
+    await pressControl('Delete last digit');
+    await pressControl('Next');
+    await screen.findByText('Scan the label P-201A');
+
+    expect(await waitForResults(round, 2)).toMatchObject([{ value: 820 }, { value: 82 }]);
+  });
+
   test('drift shows offline', async () => {
     const { route } = await createRound(plant, {
       frequency: 'interval',
@@ -156,4 +170,20 @@ test('the list of the shift that began at 20:00 has the 02:00 round', async () =
   await launchApp(server, { user: plant.worker, url: '/rounds' });
 
   expect(await screen.findByText('Due 13 Jan 02:00')).toBeOnTheScreen();
+});
+
+test("the round of a route without assignees is on the supervisor's Home", async () => {
+  await createRound(plant, { assigneeIds: [] });
+  await launchApp(server, { user: plant.admin });
+
+  expect(await screen.findByRole('button', { name: 'Start round' })).toBeVisible();
+});
+
+test("a round's summary opens the risk point of a checkpoint", async () => {
+  const riskPoint = await createRiskPoint(plant);
+  const { round } = await createRound(plant, { checkpoints: [{ ...LEAK_CHECKPOINT, riskPointId: riskPoint.id }] });
+  await launchApp(server, { user: plant.worker, url: `/rounds/${round.id}` });
+  await pressControl(/Runaway reaction/);
+
+  expect(await screen.findByText(riskPoint.measures[0])).toBeVisible();
 });

@@ -14,6 +14,9 @@ test('a hazard from an offline round is assigned, fixed and verified', async ({ 
     await worker.scanCode('R-101');
     await typeReading(worker, '120');
     await worker.captureScreen('round-abnormal-offline');
+    await worker.tapControl(t('rounds.run.next'));
+    await expect(worker.getControl(t('common.edit'))).toBeVisible();
+    await worker.captureScreen('round-response');
     await worker.tapControl(t('hazards.report'));
     await expect(worker.getText(t('hazards.form.title'))).toBeVisible();
     await takePhoto(worker, t);
@@ -28,6 +31,8 @@ test('a hazard from an offline round is assigned, fixed and verified', async ({ 
     await worker.tapControl(t('common.submit'));
     await expect(worker.getText(t('rounds.states.done'))).toBeVisible();
     await worker.captureScreen('round-summary');
+    await worker.getText(t('equipment.title')).scrollIntoViewIfNeeded();
+    await worker.captureScreen('round-summary-links');
   });
 
   await test.step('after the reconnection, the supervisor assigns it without a refresh', async () => {

@@ -20,6 +20,11 @@ test('a safety officer creates a route and reorders its checkpoints', async ({ o
   await phone.enterText(t('routes.checkpoint.name'), 'No steam leak');
   await phone.tapControl(t('routes.checkpoint.kinds.boolean'));
   await phone.tapControl(t('common.done'));
+  await phone.tapControl(t('routes.checkpoint.add'));
+  await phone.chooseOption(t('processCards.parameter.title'), 'Reactor pressure');
+  await phone.chooseOption(t('riskPoints.riskPoint'), 'Reactor overpressure');
+  await phone.captureScreen('route-checkpoint-linked');
+  await phone.tapControl(t('common.done'));
   await phone.tapControl(t('routes.checkpoint.moveUp', { name: 'No steam leak' }));
   await phone.captureScreen('route-form-checkpoints');
   await phone.tapControl(t('common.save'));
@@ -27,5 +32,15 @@ test('a safety officer creates a route and reorders its checkpoints', async ({ o
   await phone.captureScreen('route-detail');
 
   const { items } = await (await logIn('ehs')).get('/routes?search=boiler');
-  expect(items[0].checkpoints).toMatchObject([{ name: 'No steam leak' }, { min: 8.5, max: 12.5, qrCode: 'B-501' }]);
+  expect(items[0].checkpoints).toMatchObject([
+    { name: 'No steam leak' },
+    { min: 8.5, max: 12.5, qrCode: 'B-501' },
+    {
+      name: 'Reactor pressure',
+      max: 260,
+      qrCode: 'R-101',
+      parameterId: expect.any(String),
+      riskPointId: expect.any(String),
+    },
+  ]);
 });

@@ -1,6 +1,6 @@
 import { isAbnormal, isDrifting } from '../rounds/reading-limits';
 import type { Round, Trend } from '../rounds/round-schema';
-import { getLatestResults } from '../rounds/round-status';
+import { getLatestResults, listReadings } from '../rounds/round-status';
 import { compareInstants } from '../time/instant';
 import type { Parameter } from './process-card-schema';
 
@@ -14,9 +14,10 @@ export function createParameterTrend(parameter: Parameter, points: Trend['points
 
 /** The parameter's readings in `rounds` that count and have its current unit, in time order. */
 export function listParameterReadings(rounds: Round[], parameter: Parameter): Trend['points'] {
-  return rounds
+  const results = rounds
+    .filter((round) => round.results.some(({ parameterId }) => parameterId === parameter.id))
     .flatMap((round) => [...getLatestResults(round).values()])
-    .filter(({ parameterId, unit }) => parameterId === parameter.id && unit === parameter.unit)
-    .flatMap(({ at, value }) => (typeof value === 'number' ? [{ at, value }] : []))
+    .filter(({ parameterId }) => parameterId === parameter.id)
     .sort((first, second) => compareInstants(first.at, second.at));
+  return listReadings(results, parameter.unit);
 }

@@ -1,6 +1,6 @@
 import type { Checkpoint } from '../routes/route-schema';
 import { compareInstants, type Instant } from '../time/instant';
-import type { Result, Round, RoundState } from './round-schema';
+import type { Result, Round, RoundState, Trend } from './round-schema';
 
 /** Reads `overdueAt` itself, so that an offline phone shows an overdue round on time. */
 export function getRoundState(round: Round, now: Instant): RoundState {
@@ -49,13 +49,16 @@ export function listDueRounds(rounds: Round[], now: Instant): Round[] {
   return [...dueRounds.filter((round) => round.startedAt), ...dueRounds.filter((round) => !round.startedAt)];
 }
 
-/** The checkpoint's readings in `otherRounds` that count and have its current unit, in time order. */
-export function listPreviousReadings(otherRounds: Round[], checkpoint: Checkpoint): { at: Instant; value: number }[] {
-  const readings = otherRounds.flatMap((round) => {
-    const result = round.results.findLast(({ checkpointId }) => checkpointId === checkpoint.id);
-    return typeof result?.value === 'number' && result.unit === checkpoint.unit
-      ? [{ at: result.at, value: result.value }]
-      : [];
-  });
-  return readings.sort((first, second) => compareInstants(first.at, second.at));
+/** The checkpoint's results in `otherRounds` that count, in time order. */
+export function listPreviousResults(otherRounds: Round[], checkpoint: Checkpoint): Result[] {
+  return otherRounds
+    .flatMap((round) => round.results.findLast(({ checkpointId }) => checkpointId === checkpoint.id) ?? [])
+    .sort((first, second) => compareInstants(first.at, second.at));
+}
+
+/** The numeric values of the `results` that have `unit`. */
+export function listReadings(results: Result[], unit: string | null): Trend['points'] {
+  return results.flatMap(({ at, value, unit: resultUnit }) =>
+    typeof value === 'number' && resultUnit === unit ? [{ at, value }] : [],
+  );
 }

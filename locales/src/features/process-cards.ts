@@ -19,10 +19,7 @@ export const processCardMessages = {
   parameterCount_other: ['{{count}} parameters', '{{count}} 项参数'],
   outOfRangeCount: ['{{total}} out of range', '{{total}} 项超限'],
   linkedRoutes: ['Checked on', '相关巡检路线'],
-  affectedRoutes_one: ['This revision applies to {{count}} route at once', '本次修订将立即用于 {{count}} 条路线'],
-  affectedRoutes_other: ['This revision applies to {{count}} routes at once', '本次修订将立即用于 {{count}} 条路线'],
-  affectedRoutesText: ['{{routes}}. Past results stay as they are.', '{{routes}}。历史结果保持不变。'],
-  removalText: [
+  archiveText: [
     "Its checkpoints keep their current limits, but no longer show the operator's response.",
     '相关检查点保留现有限值，但不再显示处置措施。',
   ],
@@ -34,16 +31,13 @@ export const processCardMessages = {
     name: ['Parameter', '参数名称'],
     consequence: ['Consequence of deviation', '偏离后果'],
     response: ["Operator's response", '处置措施'],
+    responsePlaceholder: ['Shown on a round when a reading is out of range', '巡检读数超限时显示'],
+    responseNow: ['What to do now', '立即处置'],
+    range: ['Normal range', '正常范围'],
     ownLimits: ['None, enter limits below', '不关联，手动填写限值'],
-    pickerEmptyText: [
-      'There is no process card yet. Add one under Plant, Process cards.',
-      '还没有工艺卡片，可在“工厂”页的“工艺卡片”中新建。',
-    ],
     limitSource: ['Follows each revision of the process card.', '随工艺卡片修订自动更新。'],
     noReading: ['No recent reading', '近期无读数'],
     notOnRoute: ['Not on a route', '未纳入巡检'],
-    outOfRange: ['Out of range', '超限'],
-    inRange: ['In range', '范围内'],
   },
   revisions: {
     title: ['Revisions', '修订记录'],
@@ -51,7 +45,17 @@ export const processCardMessages = {
     reason: ['Reason for the revision', '修订原因'],
     first: ['First issue', '首次发布'],
     kinds: { added: ['Added', '新增'], changed: ['Changed', '修改'], removed: ['Removed', '移除'] },
-    range: ['Normal range', '正常范围'],
+    noValue: ['None', '无'],
+    changes: ['Changes in revision {{version}}', '第 {{version}} 版变更内容'],
+    updateEffect: [
+      'The change applies from the next reading. Past results stay as they are.',
+      '变更自下一次读数起生效，历史结果保持不变。',
+    ],
+    removalEffect: [
+      "A removed parameter's checkpoints keep their current limits, but no longer show the operator's response.",
+      '参数移除后，相关检查点保留现有限值，但不再显示处置措施。',
+    ],
+    issued: ['Revision {{version}} issued', '第 {{version}} 版已发布'],
     previousValue: ['Was: {{value}}', '原为：{{value}}'],
   },
 } satisfies MessageTree;

@@ -52,6 +52,11 @@ export const roundMessages = {
     scannedAt: ['Scanned {{time}}', '{{time}} 已扫码'],
     scanInstruction: ['Scan the label {{code}}', '请扫描标签 {{code}}'],
     skipScan: ['Continue without scanning', '不扫码继续'],
+    cameraDeniedText: [
+      'Check that the label reads {{code}}. Results without a scan are marked "Not scanned".',
+      '请核对标签为 {{code}}。未扫码的结果会标记为“未扫码”。',
+    ],
+    conditionPrompt: ['Is it OK?', '是否正常？'],
     unknownCode: ["This code isn't on this route.", '该二维码不属于本路线。'],
     otherCode: ['This code is for checkpoint {{index}}: {{name}}', '该二维码属于第 {{index}} 个检查点：{{name}}'],
     goThere: ['Tap to check that one now.', '点击可直接检查该点。'],

@@ -37,6 +37,7 @@ export const routeMessages = {
   nextDue: ['Next round due: {{time}}', '下一次巡检截止：{{time}}'],
   assignees: ['Inspectors', '巡检人员'],
   supervisorsOnly: ['Supervisors only', '仅主管'],
+  controlledRisks: ['Risks controlled', '管控的风险点'],
   checkpoints: ['Checkpoints', '检查点'],
   checkpointCount_one: ['{{count}} checkpoint', '{{count}} 个检查点'],
   checkpointCount_other: ['{{count}} checkpoints', '{{count}} 个检查点'],

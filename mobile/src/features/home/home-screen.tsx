@@ -13,6 +13,7 @@ import { Button, IconButton } from '../../ui/button';
 import { Row } from '../../ui/layout';
 import { Screen } from '../../ui/screens/screen';
 import { joinFacts } from '../../ui/text';
+import { AwaitingHandovers } from '../handovers/awaiting-handovers';
 import { openHazardForm } from '../hazards/hazard-navigation';
 import { ActiveWorkSection } from '../permits/active-work-section';
 import { openPermitForm } from '../permits/permit-navigation';
@@ -58,6 +59,7 @@ export function HomeScreen(): ReactElement {
         />
       }
     >
+      <AwaitingHandovers />
       <TaskOverview />
       <Row wrap>
         <Button

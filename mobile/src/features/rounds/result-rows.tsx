@@ -10,10 +10,9 @@ import { useTimeFormatter } from '../../session/use-time-formatter';
 import { Icon, type IconComponent } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
 import { joinFacts, Text } from '../../ui/text';
-import type { ColorName } from '../../ui/theme';
 import { ResultFlags } from './round-badges';
 
-export function getResultAppearance(result: Result): { icon: IconComponent; color: ColorName } {
+export function getResultAppearance(result: Result): { icon: IconComponent; color: 'danger' | 'warning' | 'success' } {
   if (result.abnormal) return { icon: TriangleAlert, color: 'danger' };
   return result.value === null ? { icon: CircleSlash, color: 'warning' } : { icon: CircleCheck, color: 'success' };
 }

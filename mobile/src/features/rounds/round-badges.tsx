@@ -1,6 +1,7 @@
 import type { Result, Round, RoundState } from '@plant-safety/domain/rounds/round-schema';
 import { getLatestResults, getRoundState, isRoundLate } from '@plant-safety/domain/rounds/round-status';
 import type { Instant } from '@plant-safety/domain/time/instant';
+import Check from 'lucide-react-native/icons/check';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
@@ -42,14 +43,20 @@ export function RoundBadges({ round, now }: { round: Round; now: Instant }): Rea
   );
 }
 
+export function ReadingBadge({ abnormal, drifting }: Pick<Result, 'abnormal' | 'drifting'>): ReactElement {
+  const t = useTranslate();
+  if (abnormal) return <Badge tone="danger" icon={TriangleAlert} label={t('rounds.result.abnormal')} />;
+  if (drifting) return <Badge tone="warning" icon={TrendingUp} label={t('rounds.result.drifting')} />;
+  return <Badge tone="success" icon={Check} label={t('rounds.result.normal')} />;
+}
+
 export function ResultFlags({ result }: { result: Result }): ReactElement | null {
   const t = useTranslate();
-  const isAbnormalReading = result.abnormal && typeof result.value === 'number';
-  if (!isAbnormalReading && !result.drifting && result.scanned) return null;
+  const isFlaggedReading = typeof result.value === 'number' && (result.abnormal || result.drifting);
+  if (!isFlaggedReading && result.scanned) return null;
   return (
     <Row wrap gap="xs">
-      {isAbnormalReading && <Badge tone="danger" icon={TriangleAlert} label={t('rounds.result.abnormal')} />}
-      {result.drifting && <Badge tone="warning" icon={TrendingUp} label={t('rounds.result.drifting')} />}
+      {isFlaggedReading && <ReadingBadge abnormal={result.abnormal} drifting={result.drifting} />}
       {!result.scanned && <Badge label={t('rounds.result.notScanned')} />}
     </Row>
   );

@@ -1,5 +1,10 @@
-import { resultInputSchema, roundSubmissionSchema, type Round } from '@plant-safety/domain/rounds/round-schema';
-import { listPreviousReadings } from '@plant-safety/domain/rounds/round-status';
+import {
+  resultInputSchema,
+  roundSubmissionSchema,
+  type Result,
+  type Round,
+} from '@plant-safety/domain/rounds/round-schema';
+import { listPreviousResults, listReadings } from '@plant-safety/domain/rounds/round-status';
 import {
   appendResult,
   createResult,
@@ -8,7 +13,6 @@ import {
   type RoundContext,
 } from '@plant-safety/domain/rounds/round-transitions';
 import type { Checkpoint } from '@plant-safety/domain/routes/route-schema';
-import type { Instant } from '@plant-safety/domain/time/instant';
 import { getTable, type RecordTables } from '../../store/record-tables';
 import { defineUpdateCommand, type CommandContext } from '../../sync/command-definition';
 
@@ -18,16 +22,12 @@ function getRoundContext(round: Round, context: CommandContext): RoundContext {
   return { ...context, route };
 }
 
-export function listStoredReadings(
-  records: RecordTables,
-  round: Round,
-  checkpoint: Checkpoint,
-): { at: Instant; value: number }[] {
-  if (checkpoint.kind !== 'numeric') return [];
+/** The checkpoint's results in the route's other stored rounds, in time order. */
+export function listStoredResults(records: RecordTables, round: Round, checkpoint: Checkpoint): Result[] {
   const otherRounds = [...getTable(records, 'round').values()].filter(
     ({ id, routeId }) => routeId === round.routeId && id !== round.id,
   );
-  return listPreviousReadings(otherRounds, checkpoint);
+  return listPreviousResults(otherRounds, checkpoint);
 }
 
 export const roundCommands = {
@@ -38,20 +38,10 @@ export const roundCommands = {
     inputSchema: resultInputSchema,
     updateRecord(round, input, commandContext) {
       const context = getRoundContext(round, commandContext);
-      const readings = listStoredReadings(
-        commandContext.records,
-        round,
-        getCheckpoint(context.route, input.checkpointId),
-      );
-      return appendResult(
-        round,
-        createResult(
-          round,
-          input,
-          context,
-          readings.map(({ value }) => value),
-        ),
-      );
+      const checkpoint = getCheckpoint(context.route, input.checkpointId);
+      const previousResults = listStoredResults(commandContext.records, round, checkpoint);
+      const previousReadings = listReadings(previousResults, checkpoint.unit).map(({ value }) => value);
+      return appendResult(round, createResult(round, input, context, previousReadings));
     },
     getAppendedRows: (round) => round.results,
   }),

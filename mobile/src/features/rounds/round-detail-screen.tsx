@@ -1,5 +1,10 @@
 import type { Result, Round } from '@plant-safety/domain/rounds/round-schema';
-import { getLatestResults, isRoundOpen } from '@plant-safety/domain/rounds/round-status';
+import {
+  getLatestResults,
+  isAmendment,
+  isRoundOpen,
+  listEmptyCheckpoints,
+} from '@plant-safety/domain/rounds/round-status';
 import { formatResultValue } from '@plant-safety/locales/reading-formatter';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
@@ -22,6 +27,8 @@ import { Section } from '../../ui/section';
 import { joinFacts, Text } from '../../ui/text';
 import type { ColorName } from '../../ui/theme';
 import { HazardLinkRow } from '../hazards/hazard-rows';
+import { CheckpointLinks } from '../routes/checkpoint-links';
+import { CheckpointRow } from '../routes/route-rows';
 import { ResultRow } from './result-rows';
 import { RoundBadges } from './round-badges';
 import { openRoundRun } from './round-navigation';
@@ -65,10 +72,11 @@ function CheckpointResults({ round, latestResult }: { round: Round; latestResult
   const users = useRecordTable('user');
   const { formatShortDateTime } = useTimeFormatter();
   const results = round.results.filter(({ checkpointId }) => checkpointId === latestResult.checkpointId);
+  const earlierResults = results.slice(0, -1).filter((result) => !isAmendment(latestResult, result));
   const photoUrls = [...new Set(results.flatMap((result) => result.photoUrls))];
   return (
     <ResultRow result={latestResult}>
-      {results.slice(0, -1).map((result) => (
+      {earlierResults.map((result) => (
         <Text key={result.id} variant="caption">
           {t('rounds.result.earlier', {
             value: formatResultValue(result, t),
@@ -95,6 +103,8 @@ function RoundDetail({ round }: { round: Round }): ReactElement {
   const canRun = useCanRunRound(round);
   const progressText = useProgressText(round);
   const results = [...getLatestResults(round).values()];
+  const checkpoints = useStoredRecord('route', round.routeId)?.checkpoints ?? [];
+  const emptyCheckpoints = round.state === 'done' ? [] : listEmptyCheckpoints(round, checkpoints);
   const timeText = round.completedAt
     ? formatDateTime(round.completedAt)
     : t('rounds.due', { time: formatShortDateTime(round.dueAt) });
@@ -102,6 +112,8 @@ function RoundDetail({ round }: { round: Round }): ReactElement {
     label: t(round.startedAt ? 'rounds.continue' : 'rounds.start'),
     onPress: () => openRoundRun(round.id),
   };
+  // An inspector who was offline can have started a round that was cancelled meanwhile.
+  const isRunnable = isRoundOpen(round, now) || (round.state === 'cancelled' && round.startedAt !== null);
   const isUpcoming = round.state === 'pending' && round.opensAt > now;
 
   return (
@@ -112,7 +124,7 @@ function RoundDetail({ round }: { round: Round }): ReactElement {
       ]}
       footer={
         <ActionFooter
-          buttons={canRun && isRoundOpen(round, now) ? [runButton] : []}
+          buttons={canRun && isRunnable ? [runButton] : []}
           waitingText={isUpcoming ? t('rounds.opens', { time: formatShortDateTime(round.opensAt) }) : null}
         />
       }
@@ -131,6 +143,9 @@ function RoundDetail({ round }: { round: Round }): ReactElement {
           {results.map((result) => (
             <CheckpointResults key={result.id} round={round} latestResult={result} />
           ))}
+          {emptyCheckpoints.map((checkpoint) => (
+            <CheckpointRow key={checkpoint.id} checkpoint={checkpoint} index={checkpoints.indexOf(checkpoint)} />
+          ))}
         </ListCard>
       </Section>
       <ListCard>
@@ -141,6 +156,7 @@ function RoundDetail({ round }: { round: Round }): ReactElement {
           onPress={() => openRecord('route', round.routeId)}
         />
       </ListCard>
+      <CheckpointLinks sources={[...results, ...emptyCheckpoints]} />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { canRunRound } from '@plant-safety/domain/rounds/round-permissions';
+import { canRunRound, listInspectorIds } from '@plant-safety/domain/rounds/round-permissions';
 import type { Round } from '@plant-safety/domain/rounds/round-schema';
 import { listDueRounds, listEmptyCheckpoints } from '@plant-safety/domain/rounds/round-status';
 import { isRouteActive } from '@plant-safety/domain/routes/route-schedule';
@@ -7,20 +7,23 @@ import { useTranslate } from '../../session/use-account';
 import { useNow } from '../../session/use-now';
 import { useCurrentUser, useRecordTable, useStoredRecord, useStoredRecords } from '../../session/use-records';
 
-/** The due rounds of the routes that name the user, and those that the user has started. */
+/** The due rounds of the routes that the user is expected to run, and those that the user has started. */
 export function useMyDueRounds(): Round[] {
   const { id: userId } = useCurrentUser();
   const routes = useRecordTable('route');
   const rounds = useStoredRecords('round');
+  const users = useStoredRecords('user');
   const now = useNow();
   return useMemo(() => {
-    const myRoutes = [...routes.values()].filter((route) => isRouteActive(route) && route.assigneeIds.includes(userId));
+    const myRoutes = [...routes.values()].filter(
+      (route) => isRouteActive(route) && listInspectorIds(route, users).includes(userId),
+    );
     const myRouteIds = new Set(myRoutes.map(({ id }) => id));
     return listDueRounds(
       rounds.filter(({ routeId, assigneeId }) => myRouteIds.has(routeId) || assigneeId === userId),
       now,
     );
-  }, [routes, rounds, userId, now]);
+  }, [routes, rounds, users, userId, now]);
 }
 
 export function useCanRunRound(round: Round): boolean {

@@ -3,12 +3,13 @@ import { createCheckpoint } from '@plant-safety/domain/routes/route-transitions'
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useServices } from '../../services/services-context';
 import { useTranslate } from '../../session/use-account';
 import { Button, IconButton } from '../../ui/button';
 import { ListCard, RowDivider } from '../../ui/card';
 import { FieldError, type FieldBinding } from '../../ui/forms/field-frame';
+import { useItemEditor } from '../../ui/forms/use-item-editor';
 import { Column, Row } from '../../ui/layout';
 import { Section } from '../../ui/section';
 import { CheckpointSheet } from './checkpoint-sheet';
@@ -22,17 +23,10 @@ export function CheckpointListField({
 }: FieldBinding<Checkpoint[]> & { areaId: string | null }): ReactElement {
   const t = useTranslate();
   const { generateId } = useServices();
-  const [editedCheckpoint, setEditedCheckpoint] = useState<Checkpoint | null>(null);
-  const editedIndex = checkpoints.findIndex(({ id }) => id === editedCheckpoint?.id);
-  const isAdding = editedIndex === -1;
+  const { editItem, sheetProps } = useItemEditor(checkpoints, onChange);
 
   function moveCheckpoint(checkpoint: Checkpoint, targetIndex: number): void {
     onChange(checkpoints.filter(({ id }) => id !== checkpoint.id).toSpliced(targetIndex, 0, checkpoint));
-  }
-
-  function finishEditing(updatedCheckpoints: Checkpoint[]): void {
-    onChange(updatedCheckpoints);
-    setEditedCheckpoint(null);
   }
 
   return (
@@ -42,7 +36,7 @@ export function CheckpointListField({
           <Row key={checkpoint.id} gap="none">
             <RowDivider />
             <Column fill>
-              <CheckpointRow checkpoint={checkpoint} index={index} onPress={() => setEditedCheckpoint(checkpoint)} />
+              <CheckpointRow checkpoint={checkpoint} index={index} onPress={() => editItem(checkpoint)} />
             </Column>
             <IconButton
               icon={ArrowUp}
@@ -65,22 +59,10 @@ export function CheckpointListField({
         variant="tinted"
         icon={Plus}
         label={t('routes.checkpoint.add')}
-        onPress={() =>
-          setEditedCheckpoint(createCheckpoint({ id: generateId(), name: '', kind: 'numeric' }, undefined))
-        }
+        onPress={() => editItem(createCheckpoint({ id: generateId(), name: '', kind: 'numeric' }, undefined))}
       />
       <FieldError error={error} />
-      {editedCheckpoint && (
-        <CheckpointSheet
-          checkpoint={editedCheckpoint}
-          areaId={areaId}
-          onSave={(checkpoint) =>
-            finishEditing(isAdding ? [...checkpoints, checkpoint] : checkpoints.with(editedIndex, checkpoint))
-          }
-          onRemove={isAdding ? undefined : () => finishEditing(checkpoints.toSpliced(editedIndex, 1))}
-          onClose={() => setEditedCheckpoint(null)}
-        />
-      )}
+      {sheetProps && <CheckpointSheet areaId={areaId} {...sheetProps} />}
     </Section>
   );
 }

@@ -20,6 +20,7 @@ import { ActionFooter } from '../../ui/screens/action-footer';
 import { Screen } from '../../ui/screens/screen';
 import { Section } from '../../ui/section';
 import { joinFacts } from '../../ui/text';
+import { CheckpointLinks } from './checkpoint-links';
 import { CheckpointRow, RouteStateBadge } from './route-rows';
 import { formatSchedule } from './route-text';
 import { NextRoundNotice } from './schedule-fields';
@@ -63,6 +64,7 @@ function RouteDetail({ route }: { route: Route }): ReactElement {
           ))}
         </ListCard>
       </Section>
+      <CheckpointLinks sources={route.checkpoints} />
       {isArchiving && (
         <ArchiveSheet
           recordType="route"

@@ -1,56 +1,36 @@
 import { parseDecimal } from '@plant-safety/domain/numbers/decimal-text';
+import { listReadings } from '@plant-safety/domain/rounds/round-status';
 import Camera from 'lucide-react-native/icons/camera';
-import Check from 'lucide-react-native/icons/check';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useTranslate } from '../../../session/use-account';
 import { useSession } from '../../../session/use-session';
 import { useTimeFormatter } from '../../../session/use-time-formatter';
 import { Button } from '../../../ui/button';
 import { PhotoCaptureSheet } from '../../../ui/camera/photo-capture-sheet';
-import { ListCard } from '../../../ui/card';
 import { ReasonSheet } from '../../../ui/forms/reason-sheet';
-import { Column, Row } from '../../../ui/layout';
+import { Row } from '../../../ui/layout';
 import { openRecord } from '../../../ui/navigation';
 import { Notice } from '../../../ui/notice';
 import { PhotoField } from '../../../ui/photos/photo-field';
-import { Screen, ScreenFooter } from '../../../ui/screens/screen';
+import { Screen } from '../../../ui/screens/screen';
 import { joinFacts } from '../../../ui/text';
 import { openHazardForm } from '../../hazards/hazard-navigation';
 import { useOpenHazards } from '../../hazards/use-hazards';
-import { ResultRow } from '../result-rows';
-import { listStoredReadings } from '../round-commands';
+import { OperatorResponse } from '../../process-cards/operator-response';
+import { ControlledRiskLine } from '../../risk-points/risk-point-rows';
+import { listStoredResults } from '../round-commands';
 import { CheckpointHeading, OverviewButton, type StepProps } from './checkpoint-heading';
+import { ConditionCard } from './condition-card';
+import { AbnormalResultFooter, ConditionFooter } from './entry-footers';
 import { createHazardPrefill } from './hazard-prefill';
 import { Keypad } from './keypad';
 import { ReadingCard } from './reading-card';
 import { useCheckpointEntry } from './use-checkpoint-entry';
 
 const SKIP_REASONS = ['stopped', 'noAccess', 'unreadable'] as const;
-
-function BooleanButtons({ onChoose, onNext }: { onChoose(isOk: boolean): unknown; onNext(): unknown }): ReactElement {
-  const t = useTranslate();
-  return (
-    <ScreenFooter>
-      <Column fill gap="sm">
-        <Row>
-          <Button
-            variant="dangerTinted"
-            icon={TriangleAlert}
-            label={t('rounds.result.abnormal')}
-            style={styles.choice}
-            onPress={() => onChoose(false)}
-          />
-          <Button icon={Check} label={t('rounds.result.ok')} style={styles.choice} onPress={() => onChoose(true)} />
-        </Row>
-        <Button compact variant="secondary" label={t('rounds.run.next')} onPress={onNext} />
-      </Column>
-    </ScreenFooter>
-  );
-}
 
 /** Prevents a duplicate report. */
 function OpenHazardNotice({ checkpointId }: { checkpointId: string }): ReactElement | null {
@@ -72,12 +52,18 @@ export function EntryStep({ run, checkpoint }: StepProps): ReactElement {
   const t = useTranslate();
   const { store, clock } = useSession();
   const { formatTime } = useTimeFormatter();
-  const { entryStore, savedResult, showsAbnormal, saveEntry, saveChanges, saveAndContinue } = useCheckpointEntry(
-    run,
-    checkpoint,
-  );
+  const {
+    entryStore,
+    savedResult,
+    showsAbnormal,
+    isReviewing,
+    resumeEditing,
+    saveEntry,
+    saveChanges,
+    saveAndContinue,
+  } = useCheckpointEntry(run, checkpoint);
   const photoUrls = useStore(entryStore, (entry) => entry.photoUrls);
-  const [previousReadings] = useState(() => listStoredReadings(store.getState().records, run.round, checkpoint));
+  const [previousResults] = useState(() => listStoredResults(store.getState().records, run.round, checkpoint));
   const [sheetName, setSheetName] = useState<'camera' | 'skip' | null>(null);
   const isNumeric = checkpoint.kind === 'numeric';
   const closeSheet = (): void => setSheetName(null);
@@ -95,34 +81,33 @@ export function EntryStep({ run, checkpoint }: StepProps): ReactElement {
     );
   }
 
+  function renderFooter(): ReactElement {
+    if (isReviewing) return <AbnormalResultFooter onEdit={resumeEditing} onNext={saveAndContinue} />;
+    if (isNumeric) return <Keypad entryStore={entryStore} onNext={saveAndContinue} />;
+    return <ConditionFooter onChoose={chooseBoolean} onNext={saveAndContinue} />;
+  }
+
   return (
     <Screen
       title={run.round.routeName}
       headerAction={<OverviewButton onPress={() => saveChanges().then(run.showOverview)} />}
-      footer={
-        isNumeric ? (
-          <Keypad entryStore={entryStore} onNext={saveAndContinue} />
-        ) : (
-          <BooleanButtons onChoose={chooseBoolean} onNext={saveAndContinue} />
-        )
-      }
+      footer={renderFooter()}
     >
       <CheckpointHeading run={run} checkpoint={checkpoint} />
       {isNumeric && (
         <ReadingCard
           checkpoint={checkpoint}
           entryStore={entryStore}
-          previousReadings={previousReadings}
+          previousReadings={listReadings(previousResults, checkpoint.unit)}
           isAbnormal={showsAbnormal}
         />
       )}
-      {savedResult && typeof savedResult.value !== 'number' && (
-        <ListCard>
-          <ResultRow result={savedResult} />
-        </ListCard>
-      )}
+      {!isNumeric && <ConditionCard result={savedResult} previousResult={previousResults.at(-1)} />}
+      {isNumeric && savedResult?.value === null && <ConditionCard result={savedResult} />}
+      {showsAbnormal && <OperatorResponse parameterId={checkpoint.parameterId} />}
       {showsAbnormal && <OpenHazardNotice checkpointId={checkpoint.id} />}
-      <Row wrap>
+      {/* On a narrow screen, "Report hazard" wraps above "Add photo". */}
+      <Row style={{ flexWrap: 'wrap-reverse' }}>
         {photoUrls.length === 0 && (
           <Button
             fill
@@ -147,6 +132,7 @@ export function EntryStep({ run, checkpoint }: StepProps): ReactElement {
       {photoUrls.length > 0 && (
         <PhotoField value={photoUrls} onChange={(urls) => entryStore.setState({ photoUrls: urls })} />
       )}
+      <ControlledRiskLine riskPointId={checkpoint.riskPointId} />
       {sheetName === 'camera' && (
         <PhotoCaptureSheet onCapture={(url) => entryStore.setState({ photoUrls: [url] })} onClose={closeSheet} />
       )}
@@ -162,5 +148,3 @@ export function EntryStep({ run, checkpoint }: StepProps): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ choice: { flex: 1, minHeight: 104, flexDirection: 'column' } });

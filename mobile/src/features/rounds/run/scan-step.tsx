@@ -3,7 +3,6 @@ import type { Checkpoint } from '@plant-safety/domain/routes/route-schema';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useState, type ReactElement } from 'react';
-import { useServices } from '../../../services/services-context';
 import { useTranslate } from '../../../session/use-account';
 import { CodeScanner } from '../../../ui/camera/code-scanner';
 import { playHaptic } from '../../../ui/haptics';
@@ -45,8 +44,6 @@ function ScanNotice({ run, checkpoint, unexpectedCode }: StepProps & { unexpecte
 
 export function ScanStep({ run, checkpoint }: StepProps): ReactElement {
   const t = useTranslate();
-  const { camera } = useServices();
-  const isCameraDenied = camera.usePermission().status === 'denied';
   const [unexpectedCode, setUnexpectedCode] = useState<string | null>(null);
 
   function handleScan(text: string): void {
@@ -54,15 +51,6 @@ export function ScanStep({ run, checkpoint }: StepProps): ReactElement {
     playHaptic(isExpected ? 'success' : 'error');
     if (isExpected) run.recordArrivals([text], true);
     else setUnexpectedCode(text);
-  }
-
-  /** Without the camera permission, one confirmation covers the whole round. */
-  function continueWithoutScan(): void {
-    const checkpoints = isCameraDenied ? run.route.checkpoints : [checkpoint];
-    run.recordArrivals(
-      checkpoints.map(({ qrCode }) => qrCode),
-      false,
-    );
   }
 
   return (
@@ -74,8 +62,8 @@ export function ScanStep({ run, checkpoint }: StepProps): ReactElement {
           buttons={[
             {
               label: t('rounds.run.skipScan'),
-              variant: isCameraDenied ? 'primary' : 'secondary',
-              onPress: continueWithoutScan,
+              variant: 'secondary',
+              onPress: () => run.recordArrivals([checkpoint.qrCode], false),
             },
           ]}
         />
@@ -85,7 +73,7 @@ export function ScanStep({ run, checkpoint }: StepProps): ReactElement {
       <Column fill style={{ paddingHorizontal: spacing.lg, paddingBottom: spacing.md }}>
         <CheckpointHeading run={run} checkpoint={checkpoint} />
         <CodeScanner onScan={handleScan} />
-        {!isCameraDenied && <ScanNotice run={run} checkpoint={checkpoint} unexpectedCode={unexpectedCode} />}
+        <ScanNotice run={run} checkpoint={checkpoint} unexpectedCode={unexpectedCode} />
       </Column>
     </Screen>
   );

@@ -14,6 +14,9 @@ interface CheckpointEntry {
   entryStore: EntryStore;
   savedResult: Result | undefined;
   showsAbnormal: boolean;
+  /** True from saving an abnormal value until `resumeEditing`. The step then stays, without its input controls. */
+  isReviewing: boolean;
+  resumeEditing(): void;
   /** Saves the value or reason with the current photos, unless that repeats the saved result. */
   saveEntry(entry: ResultEntry): Promise<void>;
   /** Saves the typed reading and new photos. An empty checkpoint stays empty. */
@@ -29,26 +32,25 @@ function getTextDeviation(text: string, checkpoint: Checkpoint): number {
   return reading === null ? 0 : getDeviation(reading, checkpoint);
 }
 
-function useAbnormalReadingFlag(
-  entryStore: EntryStore,
-  checkpoint: Checkpoint,
-): [boolean, (isFlagged: boolean) => void] {
+function useAbnormalReadingFlag(entryStore: EntryStore, checkpoint: Checkpoint): boolean {
   const [isFlagged, setIsFlagged] = useState(() => getTextDeviation(entryStore.getState().text, checkpoint) !== 0);
   useEffect(() => {
-    let timer: ReturnType<typeof setTimeout> | undefined;
+    // A revision can change the limits while a reading is on screen.
+    const updateFlag = (): void => setIsFlagged(getTextDeviation(entryStore.getState().text, checkpoint) !== 0);
+    let timer = setTimeout(updateFlag, LOW_READING_DELAY_MS);
     const unsubscribe = entryStore.subscribe(({ text }, previousEntry) => {
       if (text === previousEntry.text) return;
       const deviation = getTextDeviation(text, checkpoint);
       clearTimeout(timer);
       setIsFlagged(deviation > 0);
-      if (deviation < 0) timer = setTimeout(() => setIsFlagged(true), LOW_READING_DELAY_MS);
+      if (deviation < 0) timer = setTimeout(updateFlag, LOW_READING_DELAY_MS);
     });
     return () => {
       clearTimeout(timer);
       unsubscribe();
     };
   }, [entryStore, checkpoint]);
-  return [isFlagged, setIsFlagged];
+  return isFlagged;
 }
 
 export function useCheckpointEntry(run: RoundRun, checkpoint: Checkpoint): CheckpointEntry {
@@ -56,8 +58,9 @@ export function useCheckpointEntry(run: RoundRun, checkpoint: Checkpoint): Check
   const draftKey = `result:${run.round.id}:${checkpoint.id}`;
   const savedResult = getLatestResults(run.round).get(checkpoint.id);
   const entryStore = useEntryStore(draftKey, savedResult);
-  const [isReadingFlagged, setIsReadingFlagged] = useAbnormalReadingFlag(entryStore, checkpoint);
-  const showsAbnormal = isReadingFlagged || savedResult?.value === false;
+  const isReadingFlagged = useAbnormalReadingFlag(entryStore, checkpoint);
+  const [isReviewing, setIsReviewing] = useState(false);
+  const showsAbnormal = isReviewing || isReadingFlagged || savedResult?.value === false;
 
   useEffect(() => {
     if (showsAbnormal) playHaptic('warning');
@@ -71,6 +74,7 @@ export function useCheckpointEntry(run: RoundRun, checkpoint: Checkpoint): Check
       savedResult.photoUrls.join() === photoUrls.join();
     if (!isRepeated) await run.saveResult(checkpoint, { value, skipReason, photoUrls });
     void drafts.deleteDraft(draftKey);
+    setIsReviewing(isAbnormal(value, checkpoint));
   }
 
   async function saveChanges(): Promise<void> {
@@ -81,13 +85,21 @@ export function useCheckpointEntry(run: RoundRun, checkpoint: Checkpoint): Check
     if (savedResult) await saveEntry({ value: savedResult.value, skipReason: savedResult.skipReason ?? undefined });
   }
 
-  /** Stays at an abnormal reading that the inspector has not seen flagged. */
   async function saveAndContinue(): Promise<void> {
     await saveChanges();
-    if (!isReadingFlagged && isAbnormal(parseDecimal(entryStore.getState().text), checkpoint))
-      setIsReadingFlagged(true);
-    else run.showNext();
+    const startsReview = !isReviewing && getTextDeviation(entryStore.getState().text, checkpoint) !== 0;
+    if (!startsReview) run.showNext();
   }
 
-  return { entryStore, savedResult, showsAbnormal, saveEntry, saveChanges, saveAndContinue };
+  const resumeEditing = (): void => setIsReviewing(false);
+  return {
+    entryStore,
+    savedResult,
+    showsAbnormal,
+    isReviewing,
+    resumeEditing,
+    saveEntry,
+    saveChanges,
+    saveAndContinue,
+  };
 }

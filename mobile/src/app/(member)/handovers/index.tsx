@@ -1,0 +1,1 @@
+export { HandoverListScreen as default } from '../../../features/handovers/handover-list-screen';

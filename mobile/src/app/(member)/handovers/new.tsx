@@ -1,0 +1,1 @@
+export { HandoverFormScreen as default } from '../../../features/handovers/handover-form-screen';

@@ -1,0 +1,1 @@
+export { ProcessCardListScreen as default } from '../../../features/process-cards/process-card-list-screen';

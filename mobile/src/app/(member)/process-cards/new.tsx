@@ -1,0 +1,1 @@
+export { ProcessCardFormScreen as default } from '../../../features/process-cards/process-card-form-screen';

@@ -1,0 +1,52 @@
+import Check from 'lucide-react-native/icons/check';
+import Pencil from 'lucide-react-native/icons/pencil';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useTranslate } from '../../../session/use-account';
+import { Button } from '../../../ui/button';
+import { Column, Row } from '../../../ui/layout';
+import { ActionFooter } from '../../../ui/screens/action-footer';
+import { ScreenFooter } from '../../../ui/screens/screen';
+
+export function ConditionFooter({
+  onChoose,
+  onNext,
+}: {
+  onChoose(isOk: boolean): unknown;
+  onNext(): unknown;
+}): ReactElement {
+  const t = useTranslate();
+  return (
+    <ScreenFooter>
+      <Column fill gap="xs">
+        <Row>
+          <Button
+            variant="dangerTinted"
+            icon={TriangleAlert}
+            label={t('rounds.result.abnormal')}
+            style={styles.choice}
+            onPress={() => onChoose(false)}
+          />
+          <Button icon={Check} label={t('rounds.result.ok')} style={styles.choice} onPress={() => onChoose(true)} />
+        </Row>
+        <Button variant="link" label={t('rounds.run.next')} onPress={onNext} />
+      </Column>
+    </ScreenFooter>
+  );
+}
+
+/** Replaces the input controls, which would cover the response and "Report hazard" on a small screen. */
+export function AbnormalResultFooter({ onEdit, onNext }: { onEdit(): void; onNext(): unknown }): ReactElement {
+  const t = useTranslate();
+  return (
+    <ActionFooter
+      buttons={[
+        { label: t('common.edit'), icon: Pencil, variant: 'secondary', onPress: onEdit },
+        { label: t('rounds.run.next'), onPress: onNext },
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ choice: { flex: 1, minHeight: 96, flexDirection: 'column' } });
