@@ -21,7 +21,7 @@ export function LabelPreview({ label, labelCount }: { label: Label; labelCount: 
     <Section title={t('exports.labels.preview')} detail={countText}>
       <Card>
         <Row gap="md">
-          <QrCode text={label.code} label={label.code} />
+          <QrCode text={label.code} label={label.code} size={120} />
           <Column fill gap="xs">
             <Text variant="title">{label.code}</Text>
             <Text>{label.name}</Text>
