@@ -7,7 +7,7 @@ export const exportMessages = {
   preparing: ['Preparing the file…', '正在生成文件…'],
   offline: ['Making the file needs a connection.', '生成文件需要联网。'],
   singleRecordHint: [
-    'To print one permit or hazard, open it and share it as a PDF.',
+    'To print one permit or hazard, open it and share it.',
     '如需打印单张作业票或单条隐患，请在其详情页分享 PDF。',
   ],
   allTypes: ['All types', '全部类型'],
@@ -137,10 +137,7 @@ export const exportMessages = {
     sheetCount_one: ['{{count}} sheet', '{{count}} 页'],
     sheetCount_other: ['{{count}} sheets', '{{count}} 页'],
     paperTitle: ['Print on A4 at actual size', '请用 A4 纸按实际大小打印'],
-    paperText: [
-      'Fits sticker sheets with 10 labels of 99.1 × 57 mm.',
-      '适用于每页 10 枚、99.1 × 57 毫米的不干胶标签纸。',
-    ],
+    paperText: ['10 stickers a sheet, each 99.1 × 57 mm.', '适用于每页 10 枚、99.1 × 57 毫米的不干胶标签纸。'],
     noSelection: {
       title: ['Choose what to label', '请选择打印范围'],
       text: ['Scanning a label opens its equipment or confirms a checkpoint.', '扫描标签即可查看设备或确认巡检到位。'],

@@ -55,19 +55,16 @@ const WORKBOOK_RELATIONSHIPS = `<Relationships xmlns="${PACKAGE_NAMESPACE}/relat
 <Relationship Id="rId2" Type="${RELATIONSHIP_NAMESPACE}/styles" Target="styles.xml"/>
 </Relationships>`;
 
-// The characters that XML forbids or normalizes, and an underscore that would start an `_xHHHH_` escape.
-const HEX_ESCAPED_PATTERN = /(?![\t\n])[\p{Cc}\ufffe\uffff]|_(?=x[\da-fA-F]{4})/gu;
+const XML_ENTITIES: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;' };
+// Markup, the characters that XML forbids or normalizes, and an underscore that would start an `_xHHHH_` escape.
+const ESCAPED_CHARACTER_PATTERN = /(?![\t\n])[&<>"\p{Cc}\ufffe\uffff]|_(?=x[\da-fA-F]{4})/gu;
+
+function escapeCharacter(character: string): string {
+  return XML_ENTITIES[character] ?? `_x${character.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0')}_`;
+}
 
 function escapeText(text: string): string {
-  return text
-    .replace(
-      HEX_ESCAPED_PATTERN,
-      (character) => `_x${character.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0')}_`,
-    )
-    .replaceAll('&', '&amp;')
-    .replaceAll('<', '&lt;')
-    .replaceAll('>', '&gt;')
-    .replaceAll('"', '&quot;');
+  return text.replace(ESCAPED_CHARACTER_PATTERN, escapeCharacter);
 }
 
 /** 0 is A and 26 is AA. */
