@@ -6,7 +6,7 @@ import {
   WINDOW_MS,
 } from '@plant-safety/server/test/features/permits/permit-fixtures';
 import { waitUntil } from '@plant-safety/server/test/support/api-queries';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { enterText, pressControl, waitForAbsence } from '../support/app-actions';
 import { launchApp, setUpServer } from '../support/app-launcher';
 
@@ -126,6 +126,18 @@ describe('offline', () => {
 
     expect(await screen.findByText('Stop work')).toBeVisible();
   });
+});
+
+test('a double tap on Going in leaves the person inside', async () => {
+  await openPermit(await createActivePermit(plant, { type: 'confined_space' }));
+  const button = await screen.findByLabelText('Going in');
+
+  fireEvent.press(button);
+  await screen.findByText('1 inside');
+  fireEvent.press(button);
+  await screen.findByRole('button', { name: 'Came out', busy: false });
+
+  expect(screen.queryByText('Ma Jun came out')).toBeNull();
 });
 
 test("an approver releases another member's suspension", async () => {

@@ -124,6 +124,7 @@ test('two phones take hot work inside a vessel from approval to close', async ({
   });
 
   await test.step('the confined space closes last', async () => {
+    await approverPhone.tapControl(t('common.moreActions'));
     await approverPhone.tapControl(t('permits.actions.close'));
     await expect(approverPhone.getText(translateError('hot_work_unclosed'))).toBeVisible();
     await requesterPhone.tapControl(t('permits.actions.close'));

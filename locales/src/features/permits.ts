@@ -144,6 +144,7 @@ export const permitMessages = {
     ],
     overlap: ['{{permit}} overlaps with this work', '{{permit}} 与本作业交叉'],
     activeOverlap: ['{{permit}} is active in this area', '{{permit}} 正在本区域作业'],
+    expiredOverlap: ['{{permit}} in this area is not closed out', '本区域的{{permit}} 尚未完工验收'],
     overlaps: ['{{total}} other permits overlap with this work', '{{total}} 张作业票与本作业交叉'],
     hazards_one: ['{{count}} open hazard in this area', '本区域有 {{count}} 项未闭环隐患'],
     hazards_other: ['{{count}} open hazards in this area', '本区域有 {{count}} 项未闭环隐患'],

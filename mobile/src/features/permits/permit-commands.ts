@@ -19,20 +19,6 @@ function listLinkedChanges({ linkedPermit }: PermitGroup): RecordChange[] {
   return linkedPermit ? [{ recordType: 'permit', recordId: linkedPermit.id, record: linkedPermit }] : [];
 }
 
-/** Applies the suspension that `permit` has just received to its linked permit. */
-function listSuspensionEffects(permit: Permit, context: CommandContext): RecordChange[] {
-  const note = permit.history.at(-1)?.note ?? '';
-  return listLinkedChanges(suspendPermit(getStoredGroup(permit, context), { note }, context));
-}
-
-/** Applies the gas test that `permit` has just received to its linked permit. */
-function listGasTestEffects(permit: Permit, context: CommandContext): RecordChange[] {
-  const test = permit.gasTests.at(-1);
-  if (!test) return [];
-  const input = { ...test, capturedAt: test.at, includeLinked: true };
-  return listLinkedChanges(recordGasTest(getStoredGroup(permit, context), input, context));
-}
-
 export const permitCommands = {
   suspend: defineUpdateCommand({
     recordType: 'permit',
@@ -41,7 +27,8 @@ export const permitCommands = {
     priority: 'urgent',
     inputSchema: permitSuspensionSchema,
     updateRecord: (permit, input, context) => suspendPermit(getStoredGroup(permit, context), input, context).permit,
-    listSideEffects: listSuspensionEffects,
+    listSideEffects: (permit, context, input) =>
+      listLinkedChanges(suspendPermit(getStoredGroup(permit, context), input, context)),
     getAppendedRows: (permit) => permit.history,
   }),
   recordFailedGasTest: defineUpdateCommand({
@@ -51,7 +38,8 @@ export const permitCommands = {
     priority: 'urgent',
     inputSchema: gasTestInputSchema,
     updateRecord: (permit, input, context) => recordGasTest(getStoredGroup(permit, context), input, context).permit,
-    listSideEffects: listGasTestEffects,
+    listSideEffects: (permit, context, input) =>
+      listLinkedChanges(recordGasTest(getStoredGroup(permit, context), input, context)),
     getAppendedRows: (permit) => permit.gasTests,
   }),
   recordEntry: defineUpdateCommand({

@@ -3,6 +3,9 @@ import { SERVER_TIME_HEADER } from '@plant-safety/domain/sync/sync-protocol';
 import { addDuration, HOUR_MS } from '@plant-safety/domain/time/instant';
 
 export const WINDOW_MS = 4 * HOUR_MS;
+export const BRIEFING = { briefingConfirmed: true };
+export const REASON = { note: 'Smell of solvent' };
+export const FAILING_GAS_TEST = { ...PASSING_GAS_TEST, flammablePct: 1.2 };
 export const CONTRACTOR = { name: 'Ma Jun' };
 
 /** Hot work from the server's current time. The admin approves, the worker attends and a contractor works. */
@@ -65,4 +68,8 @@ export async function createActivePermit(plant, { requester = plant.worker, ...o
 export async function createOccupiedPermit(plant, overrides = {}) {
   const permit = await createActivePermit(plant, { type: 'confined_space', ...overrides });
   return plant.worker.post(`/permits/${permit.id}/entries`, { ...CONTRACTOR, direction: 'in' });
+}
+
+export async function getPermitState(plant, permitId) {
+  return (await plant.admin.get(`/permits/${permitId}`)).state;
 }

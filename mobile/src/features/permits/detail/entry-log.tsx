@@ -23,6 +23,7 @@ import { permitCommands } from '../permit-commands';
 import { TextEntrySheet } from '../text-entry-sheet';
 
 const COLLAPSED_ROW_COUNT = 4;
+const DOUBLE_TAP_INTERVAL_MS = 1000;
 
 /** Who is inside a confined space. An exit can be logged in every state, and an entry during active work. */
 export function EntryLog({ permit, now }: { permit: Permit; now: Instant }): ReactElement {
@@ -33,15 +34,21 @@ export function EntryLog({ permit, now }: { permit: Permit; now: Instant }): Rea
   const [isExpanded, setIsExpanded] = useState(false);
   const isActive = getEffectiveState(permit, now) === 'active';
   const occupants = listOccupants(permit);
-  const entrantsByKey = new Map(
-    (isActive ? [...permit.workers, ...permit.entries] : occupants).map((entrant) => [getWorkerKey(entrant), entrant]),
-  );
+  // A row stays after its exit, so that no other person's button moves under the finger.
+  const entrants = [...permit.workers, ...permit.entries];
+  const entrantsByKey = new Map(entrants.map((entrant) => [getWorkerKey(entrant), entrant]));
   const entries = [...permit.entries].sort((first, second) => compareInstants(first.at, second.at)).reverse();
   const visibleEntries = isExpanded ? entries : entries.slice(0, COLLAPSED_ROW_COUNT);
 
   async function logEntry(input: EntryInput): Promise<void> {
     await queueCommand(permitCommands.recordEntry, permit.id, input);
     playHaptic('success');
+  }
+
+  /** Keeps the button busy, because a double tap would log the exit of a person who has just entered. */
+  async function toggleEntry(input: EntryInput): Promise<void> {
+    await logEntry(input);
+    await new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_INTERVAL_MS));
   }
 
   return (
@@ -61,12 +68,14 @@ export function EntryLog({ permit, now }: { permit: Permit; now: Instant }): Rea
               }
               leading={<Avatar name={name} />}
               trailing={
-                <Button
-                  compact
-                  variant={occupant ? 'primary' : 'tinted'}
-                  label={t(`permits.entries.actions.${direction}`)}
-                  onPress={() => logEntry({ name, userId, direction })}
-                />
+                (isActive || occupant) && (
+                  <Button
+                    compact
+                    variant={occupant ? 'primary' : 'tinted'}
+                    label={t(`permits.entries.actions.${direction}`)}
+                    onPress={() => toggleEntry({ name, userId, direction })}
+                  />
+                )
               }
             />
           );

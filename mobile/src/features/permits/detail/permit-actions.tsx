@@ -1,4 +1,4 @@
-import { isRetestDue } from '@plant-safety/domain/permits/gas-test-status';
+import { isRetestDue, requiresGasTest } from '@plant-safety/domain/permits/gas-test-status';
 import { listGroupPermits } from '@plant-safety/domain/permits/permit-group';
 import {
   canCancelPermit,
@@ -88,7 +88,10 @@ export function usePermitActions(view: PermitView): PermitActions {
     const suspendButton: ButtonProps = { ...suspendAction, variant: 'dangerTinted' };
     if (listGroupPermits(view).some((groupPermit) => isRetestDue(groupPermit, now)))
       return [suspendButton, gasTestAction];
-    return [suspendButton, toSecondaryButton(canClose ? closeAction : gasTestAction)];
+    if (requiresGasTest(permit.type) && user.id !== permit.requesterId) {
+      return [suspendButton, toSecondaryButton(gasTestAction)];
+    }
+    return canClose ? [suspendButton, toSecondaryButton(closeAction)] : [suspendButton];
   }
 
   function listButtons(): ButtonProps[] {
@@ -102,7 +105,9 @@ export function usePermitActions(view: PermitView): PermitActions {
       return [createSheetAction('release', 'permits.actions.release', LockOpen)];
     if (canPreparePermit(user, permit, now)) return listRequesterButtons();
     if (state === 'active') return listActiveButtons();
-    return canClose && state === 'expired' ? [closeAction] : [];
+    if (state === 'expired') return canClose ? [closeAction] : [];
+    const needsGasTest = isPermitOpen(permit, now) && blockers.some(isGasBlocker);
+    return needsGasTest && user.id === permit.attendantId ? [gasTestAction] : [];
   }
 
   return {

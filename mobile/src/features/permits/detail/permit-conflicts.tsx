@@ -19,10 +19,10 @@ import type { PermitView } from './use-permit-view';
 function formatOverlap(permits: Permit[], now: Instant, t: Translate): string {
   const [permit] = permits;
   if (!permit || permits.length > 1) return t('permits.notices.overlaps', { total: permits.length });
-  const isActive = getEffectiveState(permit, now) === 'active';
-  return t(isActive ? 'permits.notices.activeOverlap' : 'permits.notices.overlap', {
-    permit: formatPermitName(permit, t),
-  });
+  const parameters = { permit: formatPermitName(permit, t) };
+  const state = getEffectiveState(permit, now);
+  if (state === 'expired') return t('permits.notices.expiredOverlap', parameters);
+  return t(state === 'active' ? 'permits.notices.activeOverlap' : 'permits.notices.overlap', parameters);
 }
 
 /** Overlapping work and open hazards. A tap opens a single record, or lists several. */

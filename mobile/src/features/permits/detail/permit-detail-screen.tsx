@@ -75,9 +75,9 @@ function PermitDetail({ permit }: { permit: Permit }): ReactElement {
         </RecordHeading>
         <PermitProgress state={state} />
         <PermitNotices view={view} />
+        {confinedSpace && <EntryLog permit={confinedSpace} now={now} />}
         {isPermitOpen(permit, now) && <PermitConflicts view={view} />}
         {PREPARATION_STATES.includes(state) && <StartConditions view={view} />}
-        {confinedSpace && <EntryLog permit={confinedSpace} now={now} />}
         <PermitApprovals permit={permit} />
         <GasTestLog permit={permit} />
         <PermitCrew view={view} />

@@ -60,13 +60,10 @@ export function useBlockerDescriber(view: PermitView): (blockers: StartBlocker[]
           subtitle: formatDate(blocker.expiresOn),
         };
       case 'not_approved': {
+        if (blocker.state === 'draft') return { title: t('permits.conditions.notSubmitted') };
+        if (blocker.state !== 'pending') return { title: t(`permits.states.${blocker.state}`) };
         const names = formatNames(...permits.flatMap(listUndecidedApproverIds));
-        return {
-          title: t(
-            blocker.state === 'draft' ? 'permits.conditions.notSubmitted' : 'permits.conditions.awaitsApproval',
-            { names },
-          ),
-        };
+        return { title: t('permits.conditions.awaitsApproval', { names }) };
       }
       case 'release_required': {
         const names = formatNames(
