@@ -6,8 +6,6 @@ import {
   compareTrainingStatuses,
   findLastPass,
   getTrainingStatus,
-  isTrainingDue,
-  isTrainingOverdue,
   sumClassHours,
   type TrainingStatus,
 } from '@plant-safety/domain/training/training-status';
@@ -39,15 +37,6 @@ export function useMyCourses(): MyCourse[] {
         .sort(compareTrainingStatuses),
     [courses, records, today, user],
   );
-}
-
-export function useDueTraining(): { count: number; overdueCount: number; nextCourse: MyCourse | undefined } {
-  const dueCourses = useMyCourses().filter(isTrainingDue);
-  return {
-    count: dueCourses.length,
-    overdueCount: dueCourses.filter(isTrainingOverdue).length,
-    nextCourse: dueCourses[0],
-  };
 }
 
 export function useMyClassHours(): number {
