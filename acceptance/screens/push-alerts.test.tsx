@@ -1,9 +1,10 @@
+import { RECORD_TYPES } from '@plant-safety/domain/records/resource-paths';
 import { HOUR_MS } from '@plant-safety/domain/time/instant';
 import { reportHazard } from '@plant-safety/server/test/features/hazards/hazard-fixtures';
 import { createActivePermit, WINDOW_MS } from '@plant-safety/server/test/features/permits/permit-fixtures';
 import { buildPushMessage } from '@plant-safety/server/test/features/push/push-fixtures';
 import { waitUntil } from '@plant-safety/server/test/support/api-queries';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { enterText, pressControl } from '../support/app-actions';
 import { killApp, launchApp, setUpServer } from '../support/app-launcher';
 import { createPhone, deliverPush, launchAppWithPush, waitForRegistration } from '../support/push-actions';
@@ -91,6 +92,18 @@ describe('a tapped push', () => {
     phone.push.tapNotification();
 
     await waitFor(async () => expect((await plant.admin.get(`/notifications/${notificationId}`)).read).toBe(true));
+  });
+
+  test('has a route for every record type', async () => {
+    const phone = await launchAppWithPush(server, { user: plant.admin });
+    const typesByLastSegment = {};
+    for (const recordType of RECORD_TYPES) {
+      phone.push.receivePush(buildPushMessage({ userId: plant.admin.id, recordType }));
+      act(() => phone.push.tapNotification());
+      (typesByLastSegment[screen.getSegments().at(-1)] ??= []).push(recordType);
+    }
+
+    expect(typesByLastSegment).toEqual({ '[id]': expect.any(Array), notifications: ['area', 'notification', 'plant'] });
   });
 
   test('opens the Notifications tab for a record type of a newer server', async () => {
