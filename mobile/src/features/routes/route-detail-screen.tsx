@@ -20,6 +20,7 @@ import { ActionFooter } from '../../ui/screens/action-footer';
 import { Screen } from '../../ui/screens/screen';
 import { Section } from '../../ui/section';
 import { joinFacts } from '../../ui/text';
+import { useRouteLabelsMenuItem } from '../exports/export-actions';
 import { CheckpointLinks } from './checkpoint-links';
 import { CheckpointRow, RouteStateBadge } from './route-rows';
 import { formatSchedule } from './route-text';
@@ -30,6 +31,7 @@ function RouteDetail({ route }: { route: Route }): ReactElement {
   const users = useRecordTable('user');
   const area = useStoredRecord('area', route.areaId);
   const saveRoute = useSaveRecord('route', route);
+  const labelsMenuItem = useRouteLabelsMenuItem(route);
   const [isArchiving, setIsArchiving] = useState(false);
   const canEdit = canEditRoutes(useCurrentUser()) && route.archivedAt === null;
   const assigneeNames = route.assigneeIds.map((userId) => users.get(userId)?.name).join(t('common.listSeparator'));
@@ -38,6 +40,7 @@ function RouteDetail({ route }: { route: Route }): ReactElement {
     <Screen
       title={t('routes.route')}
       menuItems={[
+        labelsMenuItem,
         canEdit && {
           label: t(route.paused ? 'routes.resume' : 'routes.pause'),
           icon: route.paused ? Play : Pause,
