@@ -1,8 +1,8 @@
-import { PDF_COLORS, type PdfDocument } from '../pdf/pdf-document';
+import type { PdfDocument } from '../pdf/pdf-document';
 import { drawLines, measureLine, type Point, type TextStyle } from '../pdf/pdf-text';
 import {
-  BORDER_WIDTH,
   CONTENT_WIDTH,
+  drawBox,
   drawSectionTitle,
   hasSpace,
   PAGE_MARGIN,
@@ -24,8 +24,8 @@ function drawPhoto(
   { x, y }: Point,
   unavailableText: string,
 ): void {
-  document.lineWidth(BORDER_WIDTH).rect(x, y, FRAME_WIDTH, FRAME_HEIGHT).stroke(PDF_COLORS.border);
-  document.rect(x, y, FRAME_WIDTH, CAPTION_HEIGHT).fillAndStroke(PDF_COLORS.shading, PDF_COLORS.border);
+  drawBox(document, { x, y, width: FRAME_WIDTH, height: FRAME_HEIGHT });
+  drawBox(document, { x, y, width: FRAME_WIDTH, height: CAPTION_HEIGHT, isShaded: true });
   drawLines(document, [caption], { x: x + PADDING, y: y + PADDING / 2 }, CAPTION_STYLE);
   if (content) {
     document.image(content, x + PADDING, y + CAPTION_HEIGHT + PADDING, {

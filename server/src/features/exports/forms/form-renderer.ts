@@ -80,7 +80,7 @@ function drawForm(document: PdfDocument, form: Form, context: ExportContext): vo
   startPage(cursor);
   drawHeading(cursor, form, context.plantName);
   for (const section of form.sections) {
-    if ('photoRows' in section) drawPhotoSection(cursor, section);
+    if ('photos' in section) drawPhotoSection(cursor, section);
     else drawTableSection(cursor, section);
   }
   drawFooters(document, form, context);

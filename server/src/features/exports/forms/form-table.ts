@@ -1,9 +1,9 @@
-import { PDF_COLORS, type PdfDocument } from '../pdf/pdf-document';
+import type { PdfDocument } from '../pdf/pdf-document';
 import { drawLines, getLineHeight, wrapText, type TextStyle } from '../pdf/pdf-text';
 import {
-  BORDER_WIDTH,
   CONTENT_BOTTOM,
   CONTENT_WIDTH,
+  drawBox,
   drawSectionTitle,
   hasSpace,
   PAGE_MARGIN,
@@ -63,9 +63,8 @@ function drawCells(cursor: PageCursor, cells: WrappedCell[]): void {
   const { document, y } = cursor;
   const height = getRowHeight(countLines(cells));
   let x = PAGE_MARGIN;
-  document.lineWidth(BORDER_WIDTH);
   for (const { lines, width, style, isShaded } of cells) {
-    document.rect(x, y, width, height).fillAndStroke(isShaded ? PDF_COLORS.shading : 'white', PDF_COLORS.border);
+    drawBox(document, { x, y, width, height, isShaded });
     drawLines(document, lines, { x: x + PADDING.x, y: y + PADDING.y }, style);
     x += width;
   }

@@ -28,14 +28,15 @@ function listGasTestRows(tests: GasTest[]): GasTestRow[] {
   });
 }
 
-/** An arrow marks a reading outside its limits. No-break spaces keep a reading on one line. */
+/** An arrow marks a reading outside its limits. A no-break space keeps the limit on one line. */
 function formatGasReading(reading: GasReading, t: Translate): string {
   const { gas, value, min, max, unit } = reading;
   const limits = min === 0 ? t('exports.form.maximum', { max }) : `${min}–${max}`;
   const arrow = value > max ? '▲' : '▼';
   const parts = [
     unit === 'ppm' && t(`permits.gases.${gas}`),
-    `${formatDecimal(value)} (${limits})`.replaceAll(' ', '\u00a0'),
+    formatDecimal(value),
+    `(${limits})`.replaceAll(' ', '\u00a0'),
     !isWithinLimits(value, reading) && arrow,
   ];
   return parts.filter(Boolean).join(' ');

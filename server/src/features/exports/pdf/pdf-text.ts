@@ -22,7 +22,7 @@ const RUN_METRICS: Record<TextRun['position'], { scale: number; baseline: number
 };
 
 // A line can break after a space, and around a Chinese character together with its punctuation.
-const WORD_PATTERN =
+const TOKEN_PATTERN =
   /[（“《【]*(?:\p{sc=Han}|[^ \p{sc=Han}（“《【，。、；：！？）”》】]+)[，。、；：！？）”》】]* *|[^]/gu;
 
 export function getLineHeight({ size }: TextStyle): number {
@@ -39,8 +39,8 @@ export function measureLine(document: PdfDocument, line: string, style: TextStyl
 
 function wrapParagraph(document: PdfDocument, paragraph: string, maxWidth: number, style: TextStyle): string[] {
   const getWidth = (text: string): number => measureLine(document, text, style);
-  const words = paragraph.match(WORD_PATTERN) ?? [];
-  const segments = words.flatMap((word) => (getWidth(word.trimEnd()) > maxWidth ? [...word] : word));
+  const tokens = paragraph.match(TOKEN_PATTERN) ?? [];
+  const segments = tokens.flatMap((token) => (getWidth(token.trimEnd()) > maxWidth ? [...token] : token));
   const lines: string[] = [];
   let line = '';
   let lineWidth = 0;
