@@ -62,6 +62,24 @@ test('an order that is created, logged and completed offline arrives after recon
   await waitFor(async () => expect(await listWorkOrders()).toMatchObject([expectedOrder]));
 });
 
+test('the hours and parts of an offline completion arrive although the order was reassigned meanwhile', async () => {
+  const { id } = await createStartedWorkOrder(plant);
+  const phone = await launchApp(server, { user: plant.worker, url: `/work-orders/${id}` });
+  phone.setOnline(false);
+  await pressControl('Complete work');
+  await pressControl('2 h', 'radio');
+  await pressControl('Enter a part');
+  await enterText('Part name', 'Gasket');
+  await pressControl('Send for verification');
+  await screen.findByText('Awaiting verification');
+  await plant.admin.post(`/work-orders/${id}/assign`, { assigneeId: (await plant.addMember()).id });
+
+  phone.setOnline(true);
+
+  const expectedOrder = { state: 'assigned', labourHours: 2, parts: [{ name: 'Gasket', qty: 1 }] };
+  await waitFor(async () => expect(await listWorkOrders()).toMatchObject([expectedOrder]));
+});
+
 test('ambiguous hours are refused at the field', async () => {
   await openEntrySheet();
   await enterText('Hours worked', '1,200');

@@ -96,8 +96,7 @@ export const workOrderInputSchema = z.object({
 
 export const workOrderAssignmentSchema = z.object({ assigneeId: idSchema, dueAt: instantSchema.nullish() });
 
-const entryFields = {
-  ...queuedFields,
+export const labourAndPartsFields = {
   labourHours: z.number().min(0).max(MAX_LABOUR_HOURS).nullish(),
   parts: z.array(partSchema).max(MAX_PART_COUNT).optional(),
 };
@@ -113,15 +112,14 @@ export function hasLabourOrParts({
 }
 
 export const workOrderEntryInputSchema = z
-  .object(entryFields)
+  .object({ ...queuedFields, ...labourAndPartsFields })
   .refine(
     hasLabourOrParts,
     createIssueOptions('labour_or_parts_required', 'labourHours or parts is required', ['labourHours']),
   );
 
-/** Can carry a last entry, so that the phone stores both in one command. */
 export const workOrderCompletionSchema = z.object({
-  ...entryFields,
+  ...queuedFields,
   note: textSchema.optional(),
   photoUrls: photoUrlsSchema.optional(),
 });

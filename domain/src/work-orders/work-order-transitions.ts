@@ -12,15 +12,14 @@ import { assertEquipmentNotArchived } from './equipment-repair-status';
 import { roundLabourHours } from './maintenance-summary';
 import { assertValidAssignee, type AssignmentRecords } from './work-order-assignment';
 import { canTakeWorkOrder, hasBeenAssignee, isWorkOrderCanceller, isWorkOrderVerifier } from './work-order-permissions';
-import {
-  hasLabourOrParts,
-  type WorkOrder,
-  type WorkOrderCancellation,
-  type WorkOrderCompletion,
-  type WorkOrderEntry,
-  type WorkOrderEntryInput,
-  type WorkOrderInput,
-  type WorkOrderVerification,
+import type {
+  WorkOrder,
+  WorkOrderCancellation,
+  WorkOrderCompletion,
+  WorkOrderEntry,
+  WorkOrderEntryInput,
+  WorkOrderInput,
+  WorkOrderVerification,
 } from './work-order-schema';
 import { getDueTime, listBlockingPermits, UNFINISHED_STATES } from './work-order-status';
 
@@ -123,7 +122,9 @@ export function startWorkOrder(
   };
 }
 
-function appendEntry(workOrder: WorkOrder, input: WorkOrderEntryInput, context: ActionContext): WorkOrder {
+/** Accepted in every state: a queued entry records work that was done, whatever has happened to the order since. */
+export function logWorkOrderEntry(workOrder: WorkOrder, input: WorkOrderEntryInput, context: ActionContext): WorkOrder {
+  assertAssignee(hasBeenAssignee(context.actor, workOrder), workOrder, context);
   const entry: WorkOrderEntry = {
     id: context.commandId,
     userId: context.actor.id,
@@ -140,17 +141,11 @@ function appendEntry(workOrder: WorkOrder, input: WorkOrderEntryInput, context: 
   };
 }
 
-/** Accepted in every state: a queued entry records work that was done, whatever has happened to the order since. */
-export function logWorkOrderEntry(workOrder: WorkOrder, input: WorkOrderEntryInput, context: ActionContext): WorkOrder {
-  assertAssignee(hasBeenAssignee(context.actor, workOrder), workOrder, context);
-  return appendEntry(workOrder, input, context);
-}
-
 export function completeWorkOrder(workOrder: WorkOrder, input: WorkOrderCompletion, context: ActionContext): WorkOrder {
   assertAssignee(context.actor.id === workOrder.assigneeId, workOrder, context);
   assertState(workOrder, ['in_progress']);
   return {
-    ...(hasLabourOrParts(input) ? appendEntry(workOrder, input, context) : workOrder),
+    ...workOrder,
     state: 'done',
     completedAt: getCaptureTime(input, context.now),
     completionPhotoUrls: [...workOrder.completionPhotoUrls, ...(input.photoUrls ?? [])],

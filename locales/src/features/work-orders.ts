@@ -16,10 +16,10 @@ export const workOrderMessages = {
     cancelled: ['Cancelled', '已取消'],
   },
   stages: {
-    requested: ['Requested', '报修'],
+    requested: ['Requested', '已报修'],
     started: ['Started', '已开工'],
     completed: ['Completed', '已完工'],
-    closed: ['Closed', '关闭'],
+    closed: ['Closed', '已关闭'],
   },
   list: {
     searchPlaceholder: ['Search title, tag or number', '搜索标题、位号或编号'],

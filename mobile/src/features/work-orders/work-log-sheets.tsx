@@ -1,14 +1,19 @@
-import { MAX_PART_COUNT, type WorkOrderEntryInput } from '@plant-safety/domain/work-orders/work-order-schema';
 import { formatDecimal } from '@plant-safety/domain/numbers/decimal-text';
+import {
+  hasLabourOrParts,
+  labourAndPartsFields,
+  MAX_PART_COUNT,
+  workOrderCompletionSchema,
+  workOrderEntryInputSchema,
+} from '@plant-safety/domain/work-orders/work-order-schema';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { useTranslate } from '../../session/use-account';
 import { useSession } from '../../session/use-session';
-import type { CommandDefinition } from '../../sync/command-definition';
 import { bindField, FieldFrame } from '../../ui/forms/field-frame';
 import { FormSheet } from '../../ui/forms/form-sheet';
 import { TextField, toNumberInput } from '../../ui/forms/text-field';
-import { useSchemaForm, type FormApi, type FormController } from '../../ui/forms/use-schema-form';
+import { useSchemaForm, type FormApi } from '../../ui/forms/use-schema-form';
 import { playHaptic } from '../../ui/haptics';
 import { Notice } from '../../ui/notice';
 import { PhotoField } from '../../ui/photos/photo-field';
@@ -24,28 +29,11 @@ interface WorkLogValues {
 }
 
 const DEFAULT_VALUES: WorkLogValues = { labourHours: '', parts: [], note: '', photoUrls: [] };
+const completionFormSchema = workOrderCompletionSchema.extend(labourAndPartsFields);
 
 function toWorkLogInput(values: WorkLogValues): unknown {
   const parts = values.parts.map(({ name, qty }) => ({ name, qty: toNumberInput(qty) }));
   return { ...values, labourHours: toNumberInput(values.labourHours), parts };
-}
-
-function useWorkLogForm<Input extends WorkOrderEntryInput>(
-  command: CommandDefinition<Input>,
-  { workOrder, onClose }: WorkOrderSheetProps,
-): { form: FormApi<WorkLogValues>; controller: FormController } {
-  const { queueCommand } = useSession();
-  return useSchemaForm({
-    defaultValues: DEFAULT_VALUES,
-    schema: command.inputSchema,
-    toInput: toWorkLogInput,
-    draftKey: `${command.name}:${workOrder.id}`,
-    async onSubmit(input) {
-      await queueCommand(command, workOrder.id, input);
-      playHaptic('success');
-      onClose();
-    },
-  });
 }
 
 function LabourAndPartsFields({
@@ -92,25 +80,52 @@ function LabourAndPartsFields({
   );
 }
 
-export function WorkOrderEntrySheet(props: WorkOrderSheetProps): ReactElement {
+export function WorkOrderEntrySheet({ workOrder, onClose }: WorkOrderSheetProps): ReactElement {
   const t = useTranslate();
-  const { form, controller } = useWorkLogForm(workOrderCommands.logEntry, props);
+  const { queueCommand } = useSession();
+  const { form, controller } = useSchemaForm({
+    defaultValues: DEFAULT_VALUES,
+    schema: workOrderEntryInputSchema,
+    toInput: toWorkLogInput,
+    draftKey: `work-order-entry:${workOrder.id}`,
+    async onSubmit(entry) {
+      await queueCommand(workOrderCommands.logEntry, workOrder.id, entry);
+      onClose();
+    },
+  });
   return (
     <FormSheet
       title={t('workOrders.work.log')}
       submitLabel={t('common.save')}
       controller={controller}
-      onClose={props.onClose}
+      onClose={onClose}
     >
-      <LabourAndPartsFields form={form} equipmentId={props.workOrder.equipmentId} />
+      <LabourAndPartsFields form={form} equipmentId={workOrder.equipmentId} />
     </FormSheet>
   );
 }
 
-export function WorkOrderCompletionSheet(props: WorkOrderSheetProps): ReactElement {
-  const { workOrder, onClose } = props;
+export function WorkOrderCompletionSheet({ workOrder, onClose }: WorkOrderSheetProps): ReactElement {
   const t = useTranslate();
-  const { form, controller } = useWorkLogForm(workOrderCommands.complete, props);
+  const { queueCommand } = useSession();
+  const { form, controller } = useSchemaForm({
+    defaultValues: DEFAULT_VALUES,
+    schema: completionFormSchema,
+    toInput: toWorkLogInput,
+    draftKey: `work-order-completion:${workOrder.id}`,
+    async onSubmit({ note, photoUrls, ...entry }): Promise<void> {
+      // A separate command: the server stores an entry even when a reassignment makes it reject the completion.
+      if (hasLabourOrParts(entry)) {
+        await queueCommand(workOrderCommands.logEntry, workOrder.id, entry);
+        // If queueing the completion fails, a retry must not repeat the entry.
+        form.setFieldValue('labourHours', '');
+        form.clearFieldValues('parts');
+      }
+      await queueCommand(workOrderCommands.complete, workOrder.id, { note, photoUrls });
+      playHaptic('success');
+      onClose();
+    },
+  });
   return (
     <FormSheet
       title={t('workOrders.work.complete')}

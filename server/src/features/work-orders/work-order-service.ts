@@ -1,14 +1,13 @@
 import type { QueuedInput } from '@plant-safety/domain/records/field-schemas';
 import { summarizeMaintenance } from '@plant-safety/domain/work-orders/maintenance-summary';
 import * as assignment from '@plant-safety/domain/work-orders/work-order-assignment';
-import {
-  hasLabourOrParts,
-  type MaintenanceSummary,
-  type WorkOrder,
-  type WorkOrderAssignment,
-  type WorkOrderCompletion,
-  type WorkOrderEntryInput,
-  type WorkOrderInput,
+import type {
+  MaintenanceSummary,
+  WorkOrder,
+  WorkOrderAssignment,
+  WorkOrderCompletion,
+  WorkOrderEntryInput,
+  WorkOrderInput,
 } from '@plant-safety/domain/work-orders/work-order-schema';
 import * as transitions from '@plant-safety/domain/work-orders/work-order-transitions';
 import { allocateRecordNumber } from '../../database/record-counter';
@@ -115,7 +114,6 @@ export async function completeWorkOrder(
     context,
   );
   await saveWorkOrderTransition(transaction, workOrder);
-  if (hasLabourOrParts(input)) await insertLastEntry(transaction, workOrder);
   await notifyWorkOrderCompleted(context, workOrder);
   return workOrder;
 }

@@ -102,10 +102,10 @@ describe('assignment', () => {
 });
 
 describe('entries', () => {
-  test('the totals cover the entries and the completion', async () => {
+  test('the totals cover every entry', async () => {
     const path = `/work-orders/${(await createStartedWorkOrder(plant)).id}`;
     await plant.worker.post(`${path}/entries`, { labourHours: 0.1, parts: [SEAL] });
-    await plant.worker.post(`${path}/complete`, { labourHours: 0.2, parts: [GASKETS] });
+    await plant.worker.post(`${path}/entries`, { labourHours: 0.2, parts: [GASKETS] });
 
     expect(await plant.admin.get(path)).toMatchObject({ labourHours: 0.3, parts: [SEAL, GASKETS] });
   });
