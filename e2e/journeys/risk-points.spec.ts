@@ -45,4 +45,6 @@ test('the form shows the level while it is edited', async ({ server, openPhone, 
   await expect(phone.getText(t('riskPoints.levels.high'))).toBeVisible();
   await phone.tapControl(t('common.save'));
   await phone.captureScreen('risk-point-form');
+  await phone.tapControl(t('riskPoints.addMeasure'));
+  await phone.captureScreen('risk-point-measure');
 });
