@@ -1,6 +1,6 @@
 import { createActivePermit, createDraftPermit } from '@plant-safety/server/test/features/permits/permit-fixtures';
 import { screen } from '@testing-library/react-native';
-import { enterText, pressControl } from '../support/app-actions';
+import { chooseOption, enterText, pressControl } from '../support/app-actions';
 import { killApp, launchApp, setUpServer } from '../support/app-launcher';
 
 const server = setUpServer();
@@ -67,4 +67,20 @@ test('a copy has no checks, tests or approvals', async () => {
   expect((await plant.admin.get('/permits?state=draft')).items).toMatchObject([
     { description, gasTests: [], approvals: [] },
   ]);
+});
+
+test('one form submits both permits of hot work inside a vessel', async () => {
+  const equipment = await plant.addEquipment();
+  await launchApp(server, { user: plant.worker, url: `/permits/new?equipmentId=${equipment.id}&description=Weld` });
+  await pressControl('Hot work', 'radio');
+  await pressControl('In a hazardous area', 'radio');
+  await pressControl(/^Inside a vessel/, 'checkbox');
+  await pressControl('Next');
+  await chooseOption('Attendant', /Wang Fang/);
+  await pressControl('Next');
+  await pressControl('Send for approval');
+  await screen.findByText('19 safety measures to check');
+
+  const { items } = await plant.admin.get('/permits?state=pending');
+  expect(items.map(({ type }) => type).sort()).toEqual(['confined_space', 'hot_work']);
 });
