@@ -1,4 +1,6 @@
-import { createDraftPermit } from '@plant-safety/server/test/features/permits/permit-fixtures';
+import { SERVER_TIME_HEADER } from '@plant-safety/domain/sync/sync-protocol';
+import { reportHazard } from '@plant-safety/server/test/features/hazards/hazard-fixtures';
+import { createActivePermit, createDraftPermit } from '@plant-safety/server/test/features/permits/permit-fixtures';
 import { createRoute } from '@plant-safety/server/test/features/rounds/round-fixtures';
 import { screen, waitFor } from '@testing-library/react-native';
 import { chooseOption, enterText, pressControl } from '../support/app-actions';
@@ -84,10 +86,62 @@ test('a worker cannot open the exports', async () => {
 
 test("a route's labels open in the share sheet", async () => {
   const route = await createRoute(plant);
-  const phone = await launchApp(server, { user: plant.admin, url: `/labels?routeId=${route.id}` });
+  const phone = await launchApp(server, { user: plant.admin, url: `/routes/${route.id}` });
+  await pressControl('More actions');
+  await pressControl('Print QR labels');
   await screen.findByText('2 labels · 1 sheet');
 
   await pressControl('Print or share PDF');
 
   expect(await waitForSharedFile(phone)).toMatchObject({ displayName: 'QR-labels_Reactor-round.pdf' });
+});
+
+test('a worker shares a permit from its header', async () => {
+  const permit = await createDraftPermit(plant);
+  const phone = await launchApp(server, { user: plant.worker, url: `/permits/${permit.id}` });
+
+  await pressControl('Print or share PDF');
+
+  expect(await waitForSharedFile(phone)).toMatchObject({ displayName: 'PTW-0001.pdf' });
+});
+
+test('a permit whose suspension is unsent is not printed', async () => {
+  const permit = await createActivePermit(plant);
+  const phone = await launchApp(server, { user: plant.worker, url: `/permits/${permit.id}` });
+  const serverError = {
+    status: 500,
+    ok: false,
+    headers: new Map([[SERVER_TIME_HEADER, server.clock.getTime()]]),
+    text: async () => JSON.stringify({ code: 'internal_error' }),
+  };
+  phone.interceptRequest = ({ path }, forward) => (path.endsWith('/suspend') ? serverError : forward());
+  await pressControl('Suspend work');
+  await pressControl('Gas alarm or smell', 'radio');
+  await pressControl('Suspend work');
+  await screen.findByText('Others have not been told yet');
+
+  await pressControl('Print or share PDF');
+
+  expect(await screen.findByText(/This record has an item that is not sent yet/)).toBeOnTheScreen();
+  expect(phone.sharedFiles).toEqual([]);
+});
+
+test('a worker shares a hazard from its menu', async () => {
+  const hazard = await reportHazard(plant);
+  const phone = await launchApp(server, { user: plant.worker, url: `/hazards/${hazard.id}` });
+
+  await pressControl('More actions');
+  await pressControl('Print or share PDF');
+
+  expect(await waitForSharedFile(phone)).toMatchObject({ displayName: 'HZ-0001.pdf' });
+});
+
+test("an item's label is shared from its QR code sheet", async () => {
+  const equipment = await plant.addEquipment();
+  const phone = await launchApp(server, { user: plant.admin, url: `/equipment/${equipment.id}` });
+
+  await pressControl('Show QR code');
+  await pressControl('Print label');
+
+  expect(await waitForSharedFile(phone)).toMatchObject({ displayName: 'QR-labels_P-201A.pdf' });
 });

@@ -6,6 +6,8 @@ import { FakePhone } from '@plant-safety/mobile/test/support/fake-phone';
 import { manageServerLifecycle } from '@plant-safety/server/test/support/server-lifecycle';
 
 const ROUTE_DIRECTORY = path.join(__dirname, '../../mobile/src/app');
+/** With an empty cache, the first launch transforms every screen. */
+const LAUNCH_TIMEOUT_MS = 150_000;
 
 export function setUpServer(overrides = {}) {
   const TestServer = globalThis.loadTestServer();
@@ -28,7 +30,11 @@ export async function launchApp(server, { user = undefined, url = '/', phone = n
   });
   // renderRouter installs fake timers.
   jest.useRealTimers();
-  await screen.findAllByRole('heading', { name: /^(?!Getting your plant ready|正在准备)/ });
+  await screen.findAllByRole(
+    'heading',
+    { name: /^(?!Getting your plant ready|正在准备)/ },
+    { timeout: LAUNCH_TIMEOUT_MS },
+  );
   return phone;
 }
 

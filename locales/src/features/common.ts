@@ -40,6 +40,10 @@ export const commonMessages = {
   submit: ['Submit', '提交'],
   timeline: ['Timeline', '处理记录'],
   unexpectedError: ['Something went wrong. Try again.', '出错了，请重试。'],
+  crash: {
+    title: ['Something went wrong', '应用出错了'],
+    text: ['Everything you saved is still on this phone.', '您已保存的内容仍在本机上。'],
+  },
   filters: {
     title: ['Filters', '筛选'],
     reset: ['Reset', '重置'],

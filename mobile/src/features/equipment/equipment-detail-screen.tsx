@@ -25,6 +25,7 @@ import { openHazardForm } from '../hazards/hazard-navigation';
 import { useNextInspectionDate } from '../maintenance-plans/use-maintenance-plans';
 import { EquipmentMaintenance } from '../work-orders/equipment-maintenance';
 import { openWorkOrderForm } from '../work-orders/work-order-navigation';
+import { EquipmentLabelButton } from '../exports/export-actions';
 import { EquipmentHazards, EquipmentInspections, EquipmentPermits } from './equipment-history';
 import { EquipmentOverview } from './equipment-overview';
 import { EquipmentStatusBadge } from './equipment-rows';
@@ -91,7 +92,7 @@ function EquipmentDetail({ equipment }: { equipment: Equipment }): ReactElement 
       />
       <Content equipment={equipment} />
       {sheetName === 'code' && (
-        <Sheet title={tag} onClose={closeSheet}>
+        <Sheet title={tag} footer={<EquipmentLabelButton equipment={equipment} />} onClose={closeSheet}>
           <QrCode text={tag} label={tag} />
           <Text color="textSecondary" align="center">
             {name}

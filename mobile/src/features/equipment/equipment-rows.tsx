@@ -3,8 +3,9 @@ import Cog from 'lucide-react-native/icons/cog';
 import { memo, type ReactElement } from 'react';
 import { useTranslate } from '../../session/use-account';
 import { useStoredRecord } from '../../session/use-records';
-import { Badge } from '../../ui/badge';
+import { Badge, TagBadge } from '../../ui/badge';
 import { IconTile } from '../../ui/icon';
+import { Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { openRecord } from '../../ui/navigation';
 import type { Tone } from '../../ui/theme';
@@ -44,10 +45,16 @@ export function EquipmentLinkRow({
   return (
     <ListRow
       title={equipment.name}
-      subtitle={equipment.tag}
+      subtitle={hasStatus ? null : equipment.tag}
       leading={<IconTile icon={Cog} />}
-      trailing={hasStatus && <EquipmentStatusBadge equipment={equipment} />}
       onPress={() => openRecord('equipment', equipmentId)}
-    />
+    >
+      {hasStatus && (
+        <Row wrap>
+          <TagBadge tag={equipment.tag} />
+          <EquipmentStatusBadge equipment={equipment} />
+        </Row>
+      )}
+    </ListRow>
   );
 }

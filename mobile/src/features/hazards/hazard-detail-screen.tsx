@@ -19,6 +19,7 @@ import { Screen } from '../../ui/screens/screen';
 import { Section } from '../../ui/section';
 import { joinFacts, Text } from '../../ui/text';
 import { formatAlternativeNames } from '../users/user-text';
+import { useHazardShareMenuItem } from '../exports/export-actions';
 import { useHazardActions } from './hazard-actions';
 import { HazardGradeBadge, HazardStateBadge } from './hazard-badges';
 import { HazardLinks } from './hazard-links';
@@ -61,13 +62,14 @@ function HazardDetail({ hazard }: { hazard: Hazard }): ReactElement {
   const area = useStoredRecord('area', hazard.areaId);
   const assignee = useStoredRecord('user', hazard.assigneeId);
   const { buttons, menuItems, sheet } = useHazardActions(hazard);
+  const shareMenuItem = useHazardShareMenuItem(hazard);
   const waitingText = useWaitingText(hazard);
   const dueText = FIX_STATES.includes(hazard.state) && hazard.dueAt && formatDueDay(hazard.dueAt);
 
   return (
     <Screen
       title={hazard.number ?? t('hazards.hazard')}
-      menuItems={menuItems}
+      menuItems={[shareMenuItem, ...menuItems]}
       footer={<ActionFooter buttons={buttons} waitingText={hazard.number && waitingText} />}
     >
       <RecordHeading title={hazard.title} subtitle={joinFacts(area?.name, assignee?.name, dueText)}>

@@ -1,9 +1,12 @@
+import { canExportRecords } from '@plant-safety/domain/exports/export-permissions';
 import { canReadDashboard } from '@plant-safety/domain/dashboard/dashboard-permissions';
 import { canReadTrainingProgress } from '@plant-safety/domain/training/training-permissions';
 import { canAdministerPlant } from '@plant-safety/domain/users/user-roles';
 import type { User } from '@plant-safety/domain/users/user-schema';
 import type { MessageKey } from '@plant-safety/locales/translator';
 import ChartLine from 'lucide-react-native/icons/chart-line';
+import FileDown from 'lucide-react-native/icons/file-down';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { IconComponent } from '../../ui/icon';
 import { RECORD_ICONS } from '../../ui/records/record-icons';
@@ -58,6 +61,8 @@ export const MODULE_GROUPS: { titleKey: MessageKey; modules: Module[] }[] = [
     titleKey: 'home.modules.management',
     modules: [
       { path: '/dashboard', titleKey: 'dashboard.title', icon: ChartLine, isAllowed: canReadDashboard },
+      { path: '/exports', titleKey: 'exports.title', icon: FileDown, isAllowed: canExportRecords },
+      { path: '/labels', titleKey: 'exports.labels.title', icon: QrCode, isAllowed: canExportRecords },
       { path: '/users', titleKey: 'users.title', icon: RECORD_ICONS.user, isAllowed: canAdministerPlant },
       { path: '/invite', titleKey: 'plants.invite.title', icon: UserPlus, isAllowed: canAdministerPlant },
       { path: '/areas', titleKey: 'areas.title', icon: RECORD_ICONS.area, isAllowed: canAdministerPlant },

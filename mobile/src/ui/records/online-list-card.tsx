@@ -1,14 +1,11 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslate } from '../../session/use-account';
 import type { OnlineList } from '../../session/use-online-query';
 import { Button } from '../button';
 import { ListCard } from '../card';
 import type { IconComponent } from '../icon';
-import { Notice } from '../notice';
 import { EmptyState } from '../states/empty-state';
-import { ErrorState } from '../states/error-state';
-import { LoadingSkeleton } from '../states/loading-skeleton';
+import { OnlineListFooter, OnlineListPlaceholder } from './online-list-states';
 
 interface OnlineListCardProps<Item> {
   list: OnlineList<Item>;
@@ -26,10 +23,13 @@ export function OnlineListCard<Item extends { id: string }>({
 }: OnlineListCardProps<Item>): ReactElement {
   const t = useTranslate();
   if (list.items.length === 0) {
-    if (list.isLoading) return <LoadingSkeleton />;
-    if (list.error) return <ErrorState error={list.error} onRetry={list.reload} />;
-    return <EmptyState icon={emptyIcon} title={t('common.nothingYet')} text={emptyText} />;
+    return (
+      <OnlineListPlaceholder list={list}>
+        <EmptyState icon={emptyIcon} title={t('common.nothingYet')} text={emptyText} />
+      </OnlineListPlaceholder>
+    );
   }
+  const canLoadMore = list.hasMore && !list.isLoading && !list.error;
   return (
     <>
       <ListCard>
@@ -37,12 +37,8 @@ export function OnlineListCard<Item extends { id: string }>({
           <Fragment key={item.id}>{renderRow(item)}</Fragment>
         ))}
       </ListCard>
-      {list.error && (
-        <Notice tone="neutral" icon={CloudOff} title={t('common.historyUnavailable')} onPress={list.reload} />
-      )}
-      {list.hasMore && !list.error && (
-        <Button variant="secondary" label={t('common.showMore')} isBusy={list.isLoading} onPress={list.loadMore} />
-      )}
+      <OnlineListFooter list={list} />
+      {canLoadMore && <Button variant="secondary" label={t('common.showMore')} onPress={list.loadMore} />}
     </>
   );
 }

@@ -1,10 +1,9 @@
 import type { RecordsByType } from '@plant-safety/domain/records/record-types';
 import type { RecordType } from '@plant-safety/domain/records/resource-paths';
 import { useLocalSearchParams } from 'expo-router';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Plus from 'lucide-react-native/icons/plus';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslate } from '../../session/use-account';
 import { useStoredRecord } from '../../session/use-records';
 import { useSession } from '../../session/use-session';
@@ -19,11 +18,11 @@ import { Notice } from '../notice';
 import { Screen, type ScreenProps } from '../screens/screen';
 import { SearchField } from '../search-field';
 import { EmptyState } from '../states/empty-state';
-import { ErrorState, NoMatchState } from '../states/error-state';
-import { LoadingSkeleton } from '../states/loading-skeleton';
+import { NoMatchState } from '../states/error-state';
 import { joinFacts } from '../text';
 import { spacing } from '../theme';
 import { EMPTY_FILTERS, ListFilterSheet, type ListFilters } from './list-filter-sheet';
+import { OnlineListFooter, OnlineListPlaceholder } from './online-list-states';
 import { useRecordList, type RecordListOptions } from './use-record-list';
 
 interface RecordListScreenProps<Type extends RecordType>
@@ -78,23 +77,12 @@ export function RecordListScreen<Type extends RecordType>(
   }
 
   function renderEmptyState(): ReactElement {
-    if (history.isLoading) return <LoadingSkeleton />;
-    if (history.error) return <ErrorState error={history.error} onRetry={history.reload} />;
     if (search || filterSummary) return <NoMatchState />;
     return (
       <EmptyState icon={props.emptyIcon} title={t('common.nothingYet')} text={props.emptyText}>
         {createAction && <Button icon={Plus} {...createAction} />}
         {emptyAction && <Button variant="secondary" {...emptyAction} />}
       </EmptyState>
-    );
-  }
-
-  function renderFooter(): ReactNode {
-    if (history.isLoading) return <LoadingSkeleton rowCount={1} />;
-    return (
-      history.error && (
-        <Notice tone="neutral" icon={CloudOff} title={t('common.historyUnavailable')} onPress={history.reload} />
-      )
     );
   }
 
@@ -124,8 +112,8 @@ export function RecordListScreen<Type extends RecordType>(
         renderRow={props.renderRow}
         getSectionTitle={view?.getSectionTitle ?? props.getSectionTitle}
         header={props.listHeader}
-        emptyState={renderEmptyState()}
-        footer={renderFooter()}
+        emptyState={<OnlineListPlaceholder list={history}>{renderEmptyState()}</OnlineListPlaceholder>}
+        footer={<OnlineListFooter list={history} />}
         onRefresh={refreshList}
         onEndReached={history.loadMore}
       />

@@ -25,6 +25,7 @@ import { GasTestLog } from '../gas-tests/gas-test-log';
 import { PermitStateBadge, PermitTypeBadge } from '../permit-badges';
 import { formatGradeReason, formatWindow } from '../permit-text';
 import { useUserNameFormatter } from '../use-permits';
+import { PermitShareButton } from '../../exports/export-actions';
 import { EntryLog } from './entry-log';
 import { usePermitActions } from './permit-actions';
 import { PermitConflicts } from './permit-conflicts';
@@ -63,6 +64,7 @@ function PermitDetail({ permit }: { permit: Permit }): ReactElement {
     // A new state resets the scroll offset, so that "Stop work" is never out of view.
     <>
       <Screen
+        headerAction={<PermitShareButton permit={permit} />}
         key={state}
         title={permit.number}
         menuItems={menuItems}
