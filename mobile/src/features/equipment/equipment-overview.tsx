@@ -9,6 +9,7 @@ import { useNow } from '../../session/use-now';
 import { useOnlineQuery } from '../../session/use-online-query';
 import { useStoredRecords } from '../../session/use-records';
 import { Card, ListCard } from '../../ui/card';
+import { ListSection } from '../../ui/list-section';
 import { Notice } from '../../ui/notice';
 import { Section } from '../../ui/section';
 import { LoadingSkeleton } from '../../ui/states/loading-skeleton';
@@ -80,18 +81,15 @@ function OpenRecords({ equipmentId }: { equipmentId: string }): ReactElement {
   );
 }
 
-function EquipmentRiskPoints({ equipmentId }: { equipmentId: string }): ReactElement | null {
+function EquipmentRiskPoints({ equipmentId }: { equipmentId: string }): ReactElement {
   const t = useTranslate();
   const riskPoints = useActiveRiskPoints().filter(({ equipmentIds }) => equipmentIds.includes(equipmentId));
-  if (riskPoints.length === 0) return null;
   return (
-    <Section title={t('riskPoints.riskPoints')}>
-      <ListCard>
-        {riskPoints.map(({ id }) => (
-          <RiskPointLinkRow key={id} riskPointId={id} />
-        ))}
-      </ListCard>
-    </Section>
+    <ListSection title={t('riskPoints.riskPoints')}>
+      {riskPoints.map(({ id }) => (
+        <RiskPointLinkRow key={id} riskPointId={id} />
+      ))}
+    </ListSection>
   );
 }
 

@@ -11,8 +11,8 @@ import { useTranslate } from '../../session/use-account';
 import { useCurrentUser, useStoredRecord, useStoredRecords } from '../../session/use-records';
 import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
-import { ListCard } from '../../ui/card';
 import { compareNames } from '../../ui/compare-text';
+import { ListSection } from '../../ui/list-section';
 import { goBack } from '../../ui/navigation';
 import { Notice } from '../../ui/notice';
 import { ArchiveSheet } from '../../ui/records/archive-sheet';
@@ -42,25 +42,17 @@ function RiskPointSections({ riskPoint: { id, measures, equipmentIds } }: { risk
           <MeasureList measures={measures} />
         </Section>
       )}
-      {routes.length > 0 && (
-        <Section title={t('riskPoints.routes')}>
-          <ListCard>
-            {routes.map((route) => (
-              <RouteRow key={route.id} route={route} />
-            ))}
-          </ListCard>
-        </Section>
-      )}
+      <ListSection title={t('riskPoints.routes')}>
+        {routes.map((route) => (
+          <RouteRow key={route.id} route={route} />
+        ))}
+      </ListSection>
       <LastCheckSection riskPointId={id} />
-      {equipmentIds.length > 0 && (
-        <Section title={t('equipment.title')}>
-          <ListCard>
-            {equipmentIds.map((equipmentId) => (
-              <EquipmentLinkRow key={equipmentId} equipmentId={equipmentId} hasStatus />
-            ))}
-          </ListCard>
-        </Section>
-      )}
+      <ListSection title={t('equipment.title')}>
+        {equipmentIds.map((equipmentId) => (
+          <EquipmentLinkRow key={equipmentId} equipmentId={equipmentId} hasStatus />
+        ))}
+      </ListSection>
       <RiskHazardSection riskPointId={id} />
     </>
   );
