@@ -1,6 +1,6 @@
 import type { Instant } from '@plant-safety/domain/time/instant';
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
-import { Pool, TypeOverrides, types } from 'pg';
+import { Pool, TypeOverrides, types, type PoolConfig } from 'pg';
 import type { Logger } from 'pino';
 import type { Database, Tables } from './tables';
 
@@ -19,20 +19,24 @@ function parseInstant(text: string): Instant {
   return `${text.slice(0, 10)}T${text.slice(11, 19)}.${milliseconds}Z`;
 }
 
-export function connectDatabase(databaseUrl: string, logger: Logger): Database {
+export function createPoolConfig(databaseUrl: string): PoolConfig {
   const typeParsers = new TypeOverrides();
   typeParsers.setTypeParser(types.builtins.TIMESTAMPTZ, parseInstant);
   typeParsers.setTypeParser(types.builtins.DATE, String);
   typeParsers.setTypeParser(types.builtins.INT8, Number);
   typeParsers.setTypeParser(types.builtins.NUMERIC, Number);
 
-  const pool = new Pool({
+  return {
     connectionString: databaseUrl,
     max: POOL_SIZE,
     ...CONNECTION_OPTIONS,
     options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off',
     types: typeParsers,
-  });
+  };
+}
+
+export function connectDatabase(databaseUrl: string, logger: Logger): Database {
+  const pool = new Pool(createPoolConfig(databaseUrl));
   // Without listeners, a PostgreSQL restart would terminate the process.
   const logConnectionError = (error: Error): void => logger.warn(`database connection failed: ${error.message}`);
   pool.on('error', logConnectionError);

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { Migrator, sql, type Migration } from 'kysely';
 import type { Database } from './tables';
 
-const MIGRATION_DIRECTORY = path.join(__dirname, 'migrations');
+export const MIGRATION_DIRECTORY = path.join(__dirname, 'migrations');
 
 async function readMigrations(): Promise<Record<string, Migration>> {
   const migrations: Record<string, Migration> = {};

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { Instant } from '@plant-safety/domain/time/instant';
 import { Cron } from 'croner';
 import { sql } from 'kysely';
 import type { Logger } from 'pino';
@@ -9,6 +10,8 @@ import { FEATURES } from '../features/feature-list';
 import type { Job } from '../features/feature-types';
 import type { ServerDependencies } from '../server-dependencies';
 
+export const JOBS = FEATURES.flatMap((feature) => feature.jobs ?? []);
+
 /** Returns false while another process runs the same job for the same plant. */
 async function tryLockJob({ transaction, plantId }: PlantContext, job: Job): Promise<boolean> {
   const { rows } = await sql<{ isLocked: boolean }>`
@@ -17,23 +20,23 @@ async function tryLockJob({ transaction, plantId }: PlantContext, job: Job): Pro
   return rows[0]?.isLocked === true;
 }
 
+export function runJob(database: Database, job: Job, plantId: string, now: Instant): Promise<void> {
+  return database.transaction().execute(async (transaction) => {
+    const context = { transaction, plantId, actor: null, now, commandId: randomUUID() };
+    await enterPlantScope(context);
+    if (await tryLockJob(context, job)) await job(context);
+  });
+}
+
 /** Runs each job for each plant in its own transaction. A failed job does not prevent the others. */
-export async function runJobs(database: Database, { clock }: ServerDependencies): Promise<void> {
+export async function runJobs(database: Database, { clock }: Pick<ServerDependencies, 'clock'>): Promise<void> {
   const plants = await database.selectFrom('plants').select('id').execute();
-  const jobs = FEATURES.flatMap((feature) => feature.jobs ?? []);
   const failureMessages: string[] = [];
   for (const { id: plantId } of plants) {
-    for (const job of jobs) {
-      await database
-        .transaction()
-        .execute(async (transaction) => {
-          const context = { transaction, plantId, actor: null, now: clock.getTime(), commandId: randomUUID() };
-          await enterPlantScope(context);
-          if (await tryLockJob(context, job)) await job(context);
-        })
-        .catch((error: unknown) =>
-          failureMessages.push(`job ${job.name} failed for plant ${plantId}: ${String(error)}`),
-        );
+    for (const job of JOBS) {
+      await runJob(database, job, plantId, clock.getTime()).catch((error: unknown) =>
+        failureMessages.push(`job ${job.name} failed for plant ${plantId}: ${String(error)}`),
+      );
     }
   }
   await deleteExpiredAccountRows(database, clock.getTime());
