@@ -23,11 +23,13 @@ async function main(): Promise<void> {
     fileStore: createDiskFileStore(settings.FILE_DIRECTORY),
     mailSender: settings.SMTP_URL ? createSmtpMailSender(settings.SMTP_URL, settings.MAIL_FROM) : null,
     pushSenders: createPushSenders(settings, logger),
+    rateLimits: settings,
   });
   stopOnSignals(server);
 }
 
 main().catch((error: unknown) => {
-  logger.fatal(error);
+  // Only the stack: the other fields of an error can contain a URL with its password.
+  logger.fatal(error instanceof Error ? error.stack : String(error));
   process.exit(1);
 });

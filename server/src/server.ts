@@ -3,20 +3,16 @@ import { migrateDatabase } from './database/migrator';
 import { registerAuthenticationRoutes } from './features/accounts/authentication-routes';
 import { FEATURES } from './features/feature-list';
 import { PushDispatcher } from './features/push/push-dispatcher';
-import { createHttpApp } from './http/http-app';
-import type { HttpApp } from './http/route-types';
+import { createHttpApp, type HttpOptions } from './http/http-app';
 import { runJobs, scheduleJobs } from './jobs/job-runner';
-import type { ServerDependencies } from './server-dependencies';
 import { ChangeListener } from './sync/change-listener';
 import { registerSyncRoutes } from './sync/sync-routes';
 
-export interface ServerOptions extends ServerDependencies {
+export interface ServerOptions extends HttpOptions {
   host: string;
   port: number;
   /** A cron pattern, or null to run jobs only through `runJobs`. */
   jobSchedule?: string | null;
-  /** Lets an entry point add Fastify plugins before the routes. */
-  registerPlugins?: (app: HttpApp) => Promise<void>;
 }
 
 export interface RunningServer {
@@ -35,7 +31,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const changeListener = new ChangeListener(databaseUrl, logger);
   await changeListener.start();
 
-  const app = await createHttpApp(database, options, options.registerPlugins);
+  const app = await createHttpApp(database, options);
   registerAuthenticationRoutes(app, { ...options, database });
   registerSyncRoutes(app, changeListener);
   for (const feature of FEATURES) feature.registerRoutes(app, options);

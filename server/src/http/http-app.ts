@@ -10,12 +10,21 @@ import { sql } from 'kysely';
 import type { ZodType } from 'zod';
 import type { Database } from '../database/tables';
 import type { ServerDependencies } from '../server-dependencies';
+import { rateLimitSettingsSchema, type RateLimitSettings } from '../settings';
 import { getBearerToken } from './bearer-token';
 import { handleError } from './error-handler';
 import { getIdempotencyKey } from './idempotency';
+import { addRateLimits } from './rate-limits';
 import { drainRequestsOnClose } from './request-draining';
 import { decorateRequests } from './request-transactions';
 import type { HttpApp } from './route-types';
+
+export interface HttpOptions extends ServerDependencies {
+  /** An omitted setting has its default. */
+  rateLimits?: Partial<RateLimitSettings>;
+  /** Lets an entry point add Fastify plugins before the routes. */
+  registerPlugins?: (app: HttpApp) => Promise<void>;
+}
 
 const MIN_COMPRESSED_BYTE_COUNT = 64 * 1024;
 
@@ -56,14 +65,15 @@ function addRequestHooks(app: HttpApp, dependencies: ServerDependencies): void {
 
 export async function createHttpApp(
   database: Database,
-  dependencies: ServerDependencies,
-  registerPlugins?: (app: HttpApp) => Promise<void>,
+  { rateLimits = {}, registerPlugins, ...dependencies }: HttpOptions,
 ): Promise<HttpApp> {
+  const rateLimitSettings = rateLimitSettingsSchema.parse(rateLimits);
   const loggerInstance: FastifyBaseLogger = dependencies.logger;
   const app = Fastify({
     loggerInstance,
     logController: new LogController({ disableRequestLogging: true }),
     forceCloseConnections: true,
+    trustProxy: rateLimitSettings.TRUSTED_PROXIES,
     // These errors precede the request hooks.
     frameworkErrors: (error, request, reply) => handleError(error, request, reply.headers(getApiHeaders(dependencies))),
   }).withTypeProvider<ZodTypeProvider>();
@@ -98,6 +108,7 @@ export async function createHttpApp(
   drainRequestsOnClose(app);
   acceptEmptyBodies(app);
   addRequestHooks(app, dependencies);
+  await addRateLimits(app, rateLimitSettings);
   decorateRequests(app, database, dependencies.clock);
 
   app.get('/openapi.json', { config: { isPublic: true } }, async () => app.swagger());
