@@ -1,5 +1,239 @@
-import type { ErrorMessages, MessageTree } from '../message-types';
+import type { RowErrorCode } from '@plant-safety/domain/imports/import-schema';
+import type { ErrorMessages, Message, MessageTree } from '../message-types';
 
-export const importMessages = {} satisfies MessageTree;
+const rowErrorMessages = {
+  ambiguous_record: [
+    'Several records in the app have this name. Rename one there first.',
+    '应用中有多条同名记录，请先在应用中改名。',
+  ],
+  ambiguous_user: ['Several people have this name. Use their email.', '有多位同名人员，请改填邮箱。'],
+  conflicting_value: [
+    'Row {{otherRowNumber}} says something else. Make them match, or leave this empty.',
+    '与第 {{otherRowNumber}} 行不一致，请改为相同内容或留空。',
+  ],
+  converted_cell: [
+    'Excel turned this into a date or number. Format the cell as Text and type it again.',
+    'Excel 已将其转为日期或数字，请将单元格设为“文本”后重新输入。',
+  ],
+  duplicate_column: [
+    'Two columns have this heading. Rename or delete one.',
+    '有两列使用此表头，请改名或删除其中一列。',
+  ],
+  duplicate_option: ['This repeats another option.', '与其他选项重复。'],
+  duplicate_row: ['This is already in row {{otherRowNumber}}.', '与第 {{otherRowNumber}} 行重复。'],
+  equipment_under_repair: [
+    'A started work order keeps this under repair. Write Under repair, or leave it empty.',
+    '该设备有已开工的维修工单，请填“维修中”或留空。',
+  ],
+  extra_cells: [
+    'This row has more cells than there are headings. Put quotes around text that has a comma.',
+    '此行的列数多于表头，含逗号的内容请加上英文双引号。',
+  ],
+  formula_error: ['The formula in this cell has an error.', '此单元格的公式有错误。'],
+  invalid_answer: ['Write the letter of one option, such as B.', '请填写一个选项的字母，如 B。'],
+  invalid_character: [
+    "This has a hidden character that can't be saved. Type it again.",
+    '含有无法保存的隐藏字符，请重新输入。',
+  ],
+  invalid_checkpoint_kind: ['Write Reading or OK / Abnormal.', '请填“读数”或“正常 / 异常”。'],
+  invalid_frequency: [
+    'Write Every shift, Daily, Weekly, or Every 1 h, 2 h or 4 h.',
+    '请填“每班”“每天”“每周”，或每 1、2、4 小时。',
+  ],
+  invalid_interval: ['Write 1, 2 or 4.', '请填 1、2 或 4。'],
+  invalid_number: [
+    'Write a number like 12.5, without a unit or thousands separators.',
+    '请填数字，如 12.5，不要带单位或千位分隔符。',
+  ],
+  invalid_pass_mark: ['Write a whole number from 1 to 100.', '请填 1 至 100 的整数。'],
+  invalid_rating: ['Write a whole number from 1 to 5.', '请填 1 至 5 的整数。'],
+  invalid_status: ['Write Running, Stopped or Under repair.', '请填“运行中”“已停机”或“维修中”。'],
+  invalid_time: ['Write a time like 16:30.', '请填时间，如 16:30。'],
+  invalid_value: ['This value is out of range.', '数值超出允许范围。'],
+  invalid_weekday: ['Write a weekday, such as Friday.', '请填星期几，如“周五”。'],
+  limit_from_parameter: [
+    'A process card sets this. Change it on the card, or leave the cell empty.',
+    '此项由工艺卡片决定，请在工艺卡片中修改，或将此格留空。',
+  ],
+  limit_without_reading: [
+    'Only a reading has a unit and limits. Change the type, or empty this cell.',
+    '只有读数才有单位和上下限，请修改类型或清空此格。',
+  ],
+  max_below_min: ['The maximum is below the minimum.', '上限不能低于下限。'],
+  measure_required: ['A high or critical risk needs a control measure.', '较大及重大风险必须填写管控措施。'],
+  missing_column: ['Add a column with this heading.', '缺少此列，请添加。'],
+  required: ['Fill in this cell.', '此格必填。'],
+  too_long: ['Use at most {{limit}} characters.', '最多 {{limit}} 个字符。'],
+  too_many_items: ['One record can have at most {{limit}} of these.', '每条记录最多 {{limit}} 项。'],
+  unbalanced_quote: ['A quotation mark in this row is not closed.', '此行有未配对的引号。'],
+  unknown_equipment: ['No equipment has this tag. Import the equipment first.', '没有此位号的设备，请先导入设备。'],
+  unknown_risk_point: ['No risk point has this name. Import the risk points first.', '没有此风险点，请先导入风险点。'],
+  unknown_user: ['Nobody in the plant has this name or email.', '工厂中没有此姓名或邮箱的成员。'],
+} satisfies Record<RowErrorCode, Message>;
 
-export const importErrors: ErrorMessages = {};
+export const importMessages = {
+  title: ['Import', '表格导入'],
+  action: ['Import a spreadsheet', '从表格导入'],
+  kindLabel: ['What to import', '导入内容'],
+  kinds: {
+    equipment: {
+      name: ['Equipment', '设备'],
+      title: ['Import equipment', '导入设备'],
+      summary: ['One row for each item', '每台设备一行'],
+      requiredColumns: ['Tag, Name, Area', '位号、名称、区域'],
+      optionalColumns: ['Status', '状态'],
+      open: ['See equipment', '查看设备'],
+    },
+    'risk-points': {
+      name: ['Risk points', '风险点'],
+      title: ['Import risk points', '导入风险点'],
+      summary: ['One row for each risk point', '每个风险点一行'],
+      requiredColumns: ['Risk point, Area, Likelihood, Severity', '风险点、区域、可能性、严重性'],
+      optionalColumns: ['Control measures, Equipment tag, Owner', '管控措施、设备位号、责任人'],
+      open: ['See risk register', '查看风险清单'],
+    },
+    routes: {
+      name: ['Inspection routes', '巡检路线'],
+      title: ['Import routes', '导入巡检路线'],
+      summary: ['One row for each checkpoint', '每个检查点一行'],
+      requiredColumns: ['Route name, Area, How often, What to check', '路线名称、区域、巡检频次、检查内容'],
+      optionalColumns: ['Unit, Min, Max, Equipment tag, Inspectors and more', '单位、下限、上限、设备位号、巡检人员等'],
+      open: ['See routes', '查看巡检路线'],
+    },
+    courses: {
+      name: ['Quiz questions', '测验题目'],
+      title: ['Import quiz questions', '导入测验题目'],
+      summary: ['One row for each question', '每道题一行'],
+      requiredColumns: ['Course, Question, Correct answer, Option A, Option B', '课程、题目、正确答案、选项 A、选项 B'],
+      optionalColumns: ['Options C to H, Pass mark', '选项 C 至 H、及格分'],
+      open: ['See courses', '查看课程'],
+    },
+  },
+  requiredColumns: ['Columns you need', '必填列'],
+  optionalColumns: ['Optional columns', '选填列'],
+  template: ['template', '导入模板'],
+  getTemplate: ['Get the template', '获取模板'],
+  rules: [
+    'Excel (.xlsx) or CSV, up to 10 MB and 50,000 rows. Importing again updates what is there, and an empty cell changes nothing. You see a preview first.',
+    '支持 Excel（.xlsx）和 CSV，最大 10 MB、50,000 行。再次导入会更新已有记录，空白单元格不改动原值。导入前可先预览。',
+  ],
+  offline: ['Importing needs a connection.', '导入需要联网。'],
+  chooseFile: ['Choose a file', '选择文件'],
+  chooseOtherFile: ['Choose another file', '重新选择文件'],
+  removeFile: ['Remove file', '移除文件'],
+  readAsChinese: ['Read as Chinese Excel', '按中文 Excel 编码读取'],
+  encoding: {
+    label: ['Text encoding', '文字编码'],
+    'utf-8': ['Standard (UTF-8)', '通用（UTF-8）'],
+    gb18030: ['Chinese Excel (GB18030)', '中文 Excel（GB18030）'],
+    big5: ['Traditional Chinese (Big5)', '繁体中文（Big5）'],
+    'windows-1252': ['Western Excel (Windows-1252)', '西文 Excel（Windows-1252）'],
+    'utf-16le': ['Unicode text (UTF-16)', 'Unicode 文本（UTF-16）'],
+  },
+  checking: {
+    title: ['Checking every row…', '正在逐行检查…'],
+    text: ['Nothing is saved yet.', '此时不会保存任何内容。'],
+  },
+  saving: {
+    title: ['Importing…', '正在导入…'],
+    text: ['The file is saved whole or not at all.', '文件将整体导入，不会只导入一部分。'],
+  },
+  checkFailed: ["Couldn't check this file", '无法检查此文件'],
+  saveFailed: ['Nothing was imported', '未导入任何内容'],
+  unconfirmed: {
+    title: ['No answer from the server', '服务器没有响应'],
+    text: [
+      "The import may have finished. It's safe to try again: nothing is added twice.",
+      '导入可能已完成。可以放心重试，不会重复添加。',
+    ],
+  },
+  ready: {
+    title: ['Ready to import', '可以导入'],
+    text: ['Every row passed. Nothing is saved yet.', '检查全部通过，尚未保存。'],
+  },
+  upToDate: {
+    title: ['Already up to date', '已是最新'],
+    text: ['Everything in this file is in the app.', '文件内容与应用中的记录一致。'],
+  },
+  finished: ['Import finished', '导入完成'],
+  submit_one: ['Import {{count}} record', '导入 {{count}} 条记录'],
+  submit_other: ['Import {{count}} records', '导入 {{count}} 条记录'],
+  importMore: ['Import another file', '继续导入'],
+  actions: { created: ['New', '新增'], updated: ['Changed', '更新'], unchanged: ['Same', '未变'] },
+  changes: ['What will change', '变更预览'],
+  moreItems: ['And {{count}} more', '另有 {{count}} 项'],
+  newAreas: ['New areas', '新增区域'],
+  ignoredColumns: ['Columns left out', '未导入的列'],
+  ignoredSheets: ['Sheets left out, without the columns needed', '缺少必填列而未导入的工作表'],
+  removedCheckpoints_one: ['{{count}} checkpoint will be removed', '将移除 {{count}} 个检查点'],
+  removedCheckpoints_other: ['{{count}} checkpoints will be removed', '将移除 {{count}} 个检查点'],
+  removedQuestions_one: ['{{count}} question will be removed', '将移除 {{count}} 道题'],
+  removedQuestions_other: ['{{count}} questions will be removed', '将移除 {{count}} 道题'],
+  removedText: [
+    'The file replaces the whole list. Add to it whatever you want to keep.',
+    '文件会替换原有的整个列表，需要保留的内容请补入文件。',
+  ],
+  removedCount: ['{{count}} removed', '移除 {{count}} 项'],
+  errorCount_one: ['{{count}} problem to fix', '有 {{count}} 处需要修改'],
+  errorCount_other: ['{{count}} problems to fix', '有 {{count}} 处需要修改'],
+  errorText: ['Nothing was imported. Fix the file, then choose it again.', '未导入任何内容，请修改文件后重新选择。'],
+  moreErrors: ['And {{count}} more, shown once these are fixed', '另有 {{count}} 处，修改以上内容后显示'],
+  row: ['Row {{rowNumber}}', '第 {{rowNumber}} 行'],
+  rowErrors: rowErrorMessages,
+  columns: {
+    answer: ['Correct answer', '正确答案'],
+    equipmentTag: ['Equipment tag', '设备位号'],
+    intervalHours: ['Interval (hours)', '间隔（小时）'],
+    option: ['Option {{letter}}', '选项 {{letter}}'],
+    question: ['Question', '题目'],
+  },
+  examples: {
+    area: ['Pump house', '泵房'],
+    check: ['No leak at the seal', '机封无泄漏'],
+    course: ['Example: Hot work safety', '示例：动火作业安全'],
+    equipment: ['Methanol feed pump', '甲醇进料泵'],
+    measures: ['Check the seal every shift\nTest the gas detector monthly', '每班检查机封\n每月测试气体报警器'],
+    question: ['How old may a gas test be when hot work starts?', '气体分析取样与动火开始的间隔不应超过多久？'],
+    reading: ['Discharge pressure', '出口压力'],
+    riskPoint: ['Example: Methanol leak at a pump', '示例：甲醇泵泄漏'],
+    route: ['Example: Pump house round', '示例：泵房巡检'],
+    tag: ['EXAMPLE-1', '示例-1'],
+  },
+} satisfies MessageTree;
+
+export const importErrors: ErrorMessages = {
+  header_not_found: [
+    "None of the column headings were recognised. Check what you chose to import, or use the template's headings.",
+    '未识别到表头。请确认所选的导入内容，或使用模板中的表头。',
+  ],
+  import_too_large: ['The file is larger than 10 MB. Split it into smaller files.', '文件超过 10 MB，请拆分后导入。'],
+  legacy_workbook: [
+    'This is an old .xls file, or it has a password. Save it as .xlsx without a password.',
+    '这是旧版 .xls 文件或已加密的文件，请另存为不带密码的 .xlsx。',
+  ],
+  no_import_rows: ['The file has no rows to import.', '文件中没有可导入的数据行。'],
+  too_many_cells: [
+    'The sheets span more than 5 million cells. Copy your table into a new workbook.',
+    '工作表范围超过 500 万个单元格，请将表格复制到新的工作簿。',
+  ],
+  too_many_import_groups: [
+    'The file has more than 500 routes or courses. Split it into smaller files.',
+    '文件中的路线或课程超过 500 个，请拆分后导入。',
+  ],
+  too_many_import_rows: [
+    'The file has more than 50,000 rows. Split it into smaller files.',
+    '文件超过 50,000 行，请拆分后导入。',
+  ],
+  undecodable_text: [
+    "The text can't be read with this encoding. Choose how the file was saved; Chinese Excel uses GB18030.",
+    '无法按当前编码读取文字。请选择文件的编码，中文版 Excel 通常为 GB18030。',
+  ],
+  unreadable_workbook: [
+    "The file is damaged or isn't an Excel workbook. Save it again as .xlsx or CSV.",
+    '文件已损坏或不是 Excel 工作簿，请重新另存为 .xlsx 或 CSV。',
+  ],
+  workbook_too_large: [
+    'The workbook is larger than 60 MB when unpacked. Copy your table into a new workbook.',
+    '工作簿解压后超过 60 MB，请将表格复制到新的工作簿。',
+  ],
+};

@@ -7,12 +7,14 @@ import { useTranslate } from '../../session/use-account';
 import { useCurrentUser } from '../../session/use-records';
 import { RecordListScreen } from '../../ui/records/record-list-screen';
 import type { ListView } from '../../ui/records/use-record-list';
+import { useImportAction } from '../imports/use-import-action';
 import { EquipmentRow } from './equipment-rows';
 import { compareTags } from './use-equipment';
 
 export function EquipmentListScreen(): ReactElement {
   const t = useTranslate();
   const canEdit = canEditEquipment(useCurrentUser());
+  const importAction = useImportAction('equipment');
   const statusViews = EQUIPMENT_STATUSES.map((status): ListView<Equipment> => ({
     key: status,
     label: t(`equipment.statuses.${status}`),
@@ -34,6 +36,8 @@ export function EquipmentListScreen(): ReactElement {
       emptyIcon={Cog}
       emptyText={t('equipment.emptyText')}
       createAction={canEdit && { label: t('equipment.add'), onPress: () => router.push('/equipment/new') }}
+      emptyAction={importAction}
+      menuItems={[importAction]}
     />
   );
 }

@@ -24,6 +24,7 @@ import { joinFacts } from '../../ui/text';
 import { spacing } from '../../ui/theme';
 import { AreaChipBar } from '../areas/area-chip-bar';
 import { useOpenHazards } from '../hazards/use-hazards';
+import { useImportAction } from '../imports/use-import-action';
 import { isSameCell, RiskMatrix } from './risk-matrix';
 import { RiskRegisterRow } from './risk-register-row';
 import { useActiveRiskPoints, useActiveRouteCounts } from './use-risk-points';
@@ -122,12 +123,14 @@ export function RiskRegisterScreen(): ReactElement {
   const t = useTranslate();
   const riskPoints = useActiveRiskPoints();
   const canEdit = canEditRiskPoints(useCurrentUser());
+  const importAction = useImportAction('risk-points');
   const createAction = { icon: Plus, label: t('riskPoints.add'), onPress: () => router.push('/risk-points/new') };
   if (riskPoints.length === 0) {
     return (
       <Screen title={t('riskPoints.title')}>
         <EmptyState icon={RECORD_ICONS.risk_point} title={t('common.nothingYet')} text={t('riskPoints.emptyText')}>
           {canEdit && <Button {...createAction} />}
+          {importAction && <Button variant="secondary" {...importAction} />}
         </EmptyState>
       </Screen>
     );
@@ -136,6 +139,7 @@ export function RiskRegisterScreen(): ReactElement {
     <Screen
       title={t('riskPoints.title')}
       headerAction={canEdit && <IconButton {...createAction} />}
+      menuItems={[importAction]}
       isScrollable={false}
     >
       <RiskRegister riskPoints={riskPoints} />

@@ -6,11 +6,13 @@ import { useCurrentUser } from '../../session/use-records';
 import { compareNames } from '../../ui/compare-text';
 import { RECORD_ICONS } from '../../ui/records/record-icons';
 import { RecordListScreen } from '../../ui/records/record-list-screen';
+import { useImportAction } from '../imports/use-import-action';
 import { RouteRow } from './route-rows';
 
 export function RouteListScreen(): ReactElement {
   const t = useTranslate();
   const canEdit = canEditRoutes(useCurrentUser());
+  const importAction = useImportAction('routes');
   return (
     <RecordListScreen
       title={t('routes.title')}
@@ -27,6 +29,8 @@ export function RouteListScreen(): ReactElement {
       emptyIcon={RECORD_ICONS.route}
       emptyText={t('routes.emptyText')}
       createAction={canEdit && { label: t('routes.add'), onPress: () => router.push('/routes/new') }}
+      emptyAction={importAction}
+      menuItems={[importAction]}
     />
   );
 }

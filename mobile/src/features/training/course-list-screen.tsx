@@ -10,6 +10,7 @@ import { useCurrentUser } from '../../session/use-records';
 import { RECORD_ICONS } from '../../ui/records/record-icons';
 import { RecordListScreen } from '../../ui/records/record-list-screen';
 import type { ListView } from '../../ui/records/use-record-list';
+import { useImportAction } from '../imports/use-import-action';
 import { openMyTrainingRecord } from './training-navigation';
 import { CourseRow } from './training-rows';
 import { useMyCourses } from './use-training';
@@ -18,6 +19,7 @@ export function CourseListScreen(): ReactElement {
   const t = useTranslate();
   const user = useCurrentUser();
   const canEdit = canEditCourses(user);
+  const importAction = useImportAction('courses');
   const statusByCourseId = new Map(useMyCourses().map((myCourse) => [myCourse.course.id, myCourse]));
 
   function createView(key: 'due' | 'passed', label: string): ListView<Course> {
@@ -61,6 +63,7 @@ export function CourseListScreen(): ReactElement {
           icon: ChartColumn,
           onPress: () => router.push('/training-progress'),
         },
+        importAction,
       ]}
       compareRecords={compareCourses}
       getSectionTitle={getSectionTitle}
@@ -70,6 +73,7 @@ export function CourseListScreen(): ReactElement {
       emptyIcon={RECORD_ICONS.course}
       emptyText={t(canEdit ? 'training.editorEmptyText' : 'training.emptyText')}
       createAction={canEdit && { label: t('training.editor.add'), onPress: () => router.push('/courses/new') }}
+      emptyAction={importAction}
     />
   );
 }

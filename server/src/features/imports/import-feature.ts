@@ -1,3 +1,4 @@
 import type { Feature } from '../feature-types';
+import { registerImportRoutes } from './import-routes';
 
-export const importFeature: Feature = { registerRoutes: () => undefined };
+export const importFeature: Feature = { registerRoutes: registerImportRoutes };

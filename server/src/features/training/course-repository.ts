@@ -59,6 +59,11 @@ export function listCourses(transaction: Transaction, { assigneeId, ...filter }:
   });
 }
 
+/** The unarchived courses, with the answers when the actor is an editor. */
+export function listCoursesWithAnswers(transaction: Transaction): Promise<Course[]> {
+  return selectCourses(transaction, questionsWithReadableAnswers).where('archivedAt', 'is', null).execute();
+}
+
 export function listWorkingSetCourses(
   { transaction, actor }: RequestContext,
   changedIds: ChangedIds,

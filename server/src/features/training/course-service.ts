@@ -41,11 +41,8 @@ async function saveAssignees(context: RequestContext, course: Course, previousAs
   await notifyAboutCourse(context, course, 'assigned', addedIds);
 }
 
-export async function createCourse(context: RequestContext, input: CourseInput): Promise<Course> {
-  const { transaction } = context;
-  assertCanEditCourses(context);
-  if (input.materialUrl) await assertPdfFile(context, input.materialUrl);
-  const course: Course = {
+export function buildCourse(context: RequestContext, input: CourseInput): Course {
+  return {
     materialText: null,
     materialUrl: null,
     materialName: null,
@@ -61,6 +58,21 @@ export async function createCourse(context: RequestContext, input: CourseInput):
     archivedAt: null,
     createdAt: context.now,
   };
+}
+
+/** Returns the course's next version. */
+export function reviseCourse(previousCourse: Course, input: CourseUpdate): Course {
+  const course = { ...previousCourse, ...input, version: previousCourse.version + 1 };
+  if (!isSameQuiz(course.questions, previousCourse.questions)) course.quizVersion += 1;
+  if (course.materialUrl !== previousCourse.materialUrl) course.materialName = input.materialName ?? null;
+  return course;
+}
+
+export async function createCourse(context: RequestContext, input: CourseInput): Promise<Course> {
+  const { transaction } = context;
+  assertCanEditCourses(context);
+  if (input.materialUrl) await assertPdfFile(context, input.materialUrl);
+  const course = buildCourse(context, input);
   await insertCourseRow(transaction, course);
   await replaceCourseQuestions(transaction, course.id, input.questions);
   await saveAssignees(context, course, []);
@@ -75,9 +87,7 @@ export async function updateCourse(context: RequestContext, courseId: string, in
   assertCurrentVersion(previousCourse, input.version);
   if (input.materialUrl) await assertPdfFile(context, input.materialUrl);
 
-  const course = { ...previousCourse, ...input, version: previousCourse.version + 1 };
-  if (!isSameQuiz(course.questions, previousCourse.questions)) course.quizVersion += 1;
-  if (course.materialUrl !== previousCourse.materialUrl) course.materialName = input.materialName ?? null;
+  const course = reviseCourse(previousCourse, input);
   await updateCourseRow(transaction, course);
   if (input.questions) await replaceCourseQuestions(transaction, courseId, input.questions);
   if (input.assigneeIds) await saveAssignees(context, course, previousCourse.assigneeIds);

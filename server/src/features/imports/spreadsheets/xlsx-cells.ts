@@ -1,0 +1,58 @@
+// What read-excel-file does not expose of a worksheet's XML (ECMA-376 part 1, 18.3 and 18.8).
+
+const BUILT_IN_FORMATS: [string, string][] = [
+  ['9', '0%'],
+  ['10', '0.00%'],
+];
+const FILLED_CELL_PATTERN = /<(?:\w+:)?c\s[^<>]*?\br="([A-Z]+)(\d+)"[^<>/]*>/g;
+const VALUE_CELL_PATTERN = /<c( [^<>/]*)>(?:<f[^<>]*\/>|<f[^<>]*>[^<]*<\/f>)?<v>([^<]+)<\/v>/g;
+
+function getAttribute(element: string, name: string): string {
+  return element.split(` ${name}="`)[1]?.split('"')[0] ?? '';
+}
+
+/** The format code of each cell style, by style index. */
+export function listNumberFormats(stylesXml: string): string[] {
+  const formatsById = new Map(BUILT_IN_FORMATS);
+  for (const [element] of stylesXml.matchAll(/<numFmt [^<>]*>/g)) {
+    formatsById.set(getAttribute(element, 'numFmtId'), getAttribute(element, 'formatCode'));
+  }
+  const cellStyles = stylesXml.split(/<\/?cellXfs/)[1]?.match(/<xf\b[^<>]*>/g) ?? [];
+  return cellStyles.map((element) => formatsById.get(getAttribute(element, 'numFmtId')) ?? '');
+}
+
+/** A is 1 and AA is 27. */
+function getColumnNumber(columnName: string): number {
+  return [...columnName].reduce((columnNumber, letter) => columnNumber * 26 + letter.charCodeAt(0) - 64, 0);
+}
+
+/** The size of the rectangle from A1 to the last value, which read-excel-file allocates. */
+export function countSpannedCells(sheetXml: string): number {
+  let rowCount = 0;
+  let columnCount = 0;
+  for (const [, columnName = '', rowNumber] of sheetXml.matchAll(FILLED_CELL_PATTERN)) {
+    rowCount = Math.max(rowCount, Number(rowNumber));
+    columnCount = Math.max(columnCount, getColumnNumber(columnName));
+  }
+  return rowCount * columnCount;
+}
+
+function findDisplayedText(attributes: string, value: string, numberFormats: string[]): string | undefined {
+  const cellType = getAttribute(attributes, 't') || 'n';
+  if (cellType === 'e') return value;
+  if (cellType !== 'n') return undefined;
+  const format = numberFormats[Number(getAttribute(attributes, 's'))] ?? '';
+  if (/^0{2,40}$/.test(format) && /^\d+$/.test(value)) return value.padStart(format.length, '0');
+  return /^[0#.]+%$/.test(format) ? `${Number((Number(value) * 100).toPrecision(12))}%` : undefined;
+}
+
+/**
+ * Converts to text the cells that would be read differently from what the user sees: 00123 as 123, 80% as 0.8, and
+ * #N/A as an empty cell.
+ */
+export function preserveDisplayedText(sheetXml: string, numberFormats: string[]): string {
+  return sheetXml.replace(VALUE_CELL_PATTERN, (cellXml, attributes: string, value: string) => {
+    const text = findDisplayedText(attributes, value, numberFormats);
+    return text === undefined ? cellXml : `<c r="${getAttribute(attributes, 'r')}" t="str"><v>${text}</v>`;
+  });
+}
