@@ -3,6 +3,7 @@ import type { ServerResponse } from 'node:http';
 import type { HttpApp } from './route-types';
 
 const DRAIN_TIMEOUT_MS = 8000;
+const EVENT_STREAM_PATH = '/events';
 
 /** Delays the shutdown until the running requests have their responses. Event streams never end, and are closed. */
 export function drainRequestsOnClose(app: HttpApp): void {
@@ -11,6 +12,7 @@ export function drainRequestsOnClose(app: HttpApp): void {
   const runningHandlers = new Set<Promise<unknown>>();
 
   app.addHook('onRoute', (route) => {
+    if (route.url === EVENT_STREAM_PATH) return;
     const { handler } = route;
     route.handler = function (request, reply) {
       const result = Promise.resolve(handler.call(this, request, reply));
@@ -20,7 +22,7 @@ export function drainRequestsOnClose(app: HttpApp): void {
   });
 
   app.addHook('onRequest', async (request, { raw: response }) => {
-    if (request.routeOptions.url === '/events') return;
+    if (request.routeOptions.url === EVENT_STREAM_PATH) return;
     openResponses.add(response);
     response.once('close', () => openResponses.delete(response));
   });
