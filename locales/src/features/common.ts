@@ -145,6 +145,7 @@ export const commonErrors: ErrorMessages = {
   needs_connection: ['This needs a connection. Try again when you have signal.', '此操作需要联网，请在有信号时重试。'],
   not_found: ['This record no longer exists.', '该记录不存在。'],
   photo_failed: ["Couldn't save the photo. Check the phone's free space.", '照片保存失败，请检查手机存储空间。'],
+  reference_archived: ['Something you chose has been archived. Choose another.', '所选内容已归档，请重新选择。'],
   stale_version: [
     'Someone else has just edited this. Reopen it to see their changes.',
     '他人刚刚修改了此内容，请重新打开查看。',
