@@ -8,9 +8,7 @@ async function pickFile(phone, controlName, name, buffer) {
 }
 
 test('a ledger is corrected, decoded, previewed and imported', async ({ openPhone, t }) => {
-  const phone = await openPhone('ehs', '/equipment');
-  await phone.tapControl(t('common.moreActions'));
-  await phone.tapControl(t('imports.action'));
+  const phone = await openPhone('ehs', '/imports');
   await phone.captureScreen('import');
 
   const invalidLines = ['Tag,Name,Area,Status', 'P-901,Feed pump,Jetty,Broken', 'P-901,Spare pump,Jetty', 'V-9,Tank'];

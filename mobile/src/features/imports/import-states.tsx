@@ -9,7 +9,7 @@ import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { EmptyState } from '../../ui/states/empty-state';
 import { Text } from '../../ui/text';
-import { useTheme } from '../../ui/theme';
+import { spacing, useTheme } from '../../ui/theme';
 import { ImportCounts } from './import-preview';
 import type { ImportFailure } from './use-import-flow';
 
@@ -57,7 +57,9 @@ export function ImportSuccess({ result }: { result: ImportResult }): ReactElemen
   const t = useTranslate();
   return (
     <EmptyState icon={CircleCheck} tone="success" title={t('imports.finished')}>
-      <ImportCounts result={result} />
+      <Column style={{ marginHorizontal: -spacing.xxl }}>
+        <ImportCounts result={result} />
+      </Column>
     </EmptyState>
   );
 }

@@ -1,5 +1,3 @@
-import writeXlsxFile from 'write-excel-file/node';
-
 /** Node decodes GB18030 but cannot encode it, so this inverts the decoder's two-byte range. */
 export function encodeGb18030(text) {
   const decoder = new TextDecoder('gb18030');
@@ -13,11 +11,6 @@ export function encodeGb18030(text) {
 
 export function buildCsv(lines) {
   return Buffer.from(lines.join('\r\n'));
-}
-
-/** A cell is a value, or an object such as `{ value, format }`. */
-export function buildXlsx(rowsBySheetName) {
-  return writeXlsxFile(Object.entries(rowsBySheetName).map(([sheet, data]) => ({ sheet, data }))).toBuffer();
 }
 
 export function listPumpLines(count) {

@@ -1,7 +1,8 @@
 import { setUpServer } from '../../support/server-setup';
 import { createLinkedRound } from '../process-cards/process-card-fixtures';
 import { createRiskPoint } from '../risk-points/risk-point-fixtures';
-import { buildXlsx, importFile, listImportErrors, listRecords } from './import-fixtures';
+import { importFile, listImportErrors, listRecords } from './import-fixtures';
+import { buildXlsx } from './workbook-fixtures';
 
 const HEADER = 'Route;Area;Frequency;Checkpoint;Min;Max;Equipment;Type';
 
@@ -62,6 +63,30 @@ test("a workbook's time and percentage cells are read as displayed", async () =>
 
   expect(await listRecords(plant, 'routes')).toMatchObject([
     { dueWeekday: 5, dueTime: '16:20', assigneeIds: [plant.worker.id], checkpoints: [{ max: 85, riskPointId }] },
+  ]);
+});
+
+test('merged cells apply to each of their rows, also in a header of two rows', async () => {
+  const mergeRows = (value) => ({ value, rowSpan: 2 });
+  const content = buildXlsx({
+    Cover: [['2027']],
+    Routes: [
+      [...['路线', '区域', '频次', '检查点'].map(mergeRows), { value: '控制指标', columnSpan: 2 }, null],
+      [null, null, null, null, '下限', '上限'],
+      [...['Pumps', 'Yard', 'Daily'].map(mergeRows), 'Bearing A', 10, mergeRows(70)],
+      [null, null, null, 'Bearing B', 20, null],
+    ],
+  });
+
+  await importFile(plant.admin, 'routes', content);
+
+  expect(await listRecords(plant, 'routes')).toMatchObject([
+    {
+      checkpoints: [
+        { min: 10, max: 70 },
+        { min: 20, max: 70 },
+      ],
+    },
   ]);
 });
 

@@ -1,13 +1,7 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { setUpServer } from '../../support/server-setup';
-import {
-  buildXlsx,
-  encodeGb18030,
-  importFile,
-  listEquipmentRows,
-  listImportErrors,
-  listPumpLines,
-} from './import-fixtures';
+import { encodeGb18030, importFile, listEquipmentRows, listImportErrors, listPumpLines } from './import-fixtures';
+import { buildXlsx } from './workbook-fixtures';
 
 const HEADER = ['Tag', 'Name', 'Area'];
 const EXPECTED_ROWS = [
@@ -76,6 +70,14 @@ test('windows-1252 keeps a dash and a degree sign', async () => {
   await importFile(plant.admin, 'equipment?encoding=windows-1252', content);
 
   expect(await listEquipmentRows(plant)).toEqual([['E-1', 'Cooler – 5 °C', 'Yard']]);
+});
+
+test('row numbers stay correct across the chunks of a large CSV with quoted line breaks', async () => {
+  const lines = Array.from({ length: 9000 }, (_, index) => `"P-${index}","Pump ""A""\n${'x'.repeat(70)}","Yard"`);
+
+  const errors = await listImportErrors(plant.admin, 'equipment', ['tag,name,area', ...lines, 'V-1,Tank']);
+
+  expect(errors).toEqual(['9002 area required']);
 });
 
 test('the result names the ignored columns and sheets', async () => {

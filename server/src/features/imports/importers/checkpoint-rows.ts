@@ -10,8 +10,6 @@ import type { ImportRow } from '../tables/import-row';
 import { parseCheckpointKind, type RouteColumn } from './route-columns';
 
 const LIMIT_COLUMNS = ['unit', 'min', 'max'] as const;
-/** Forms mark a cell that does not apply with a dash or slash. */
-const NOT_APPLICABLE_PATTERN = /^[-–—/]+$/;
 
 type RouteRow = ImportRow<RouteColumn>;
 
@@ -48,11 +46,11 @@ function matchCheckpoints(
 
 /** A field is null where the row does not state it. */
 function readLimits(row: RouteRow): Limits {
-  const isStated = (column: keyof Limits): boolean => !NOT_APPLICABLE_PATTERN.test(row.readText(column) ?? '-');
-  const readLimit = (column: 'min' | 'max'): number | null =>
-    isStated(column) ? (row.readValue(column, parseNumber, 'invalid_number') ?? null) : null;
-  const unit = isStated('unit') ? (row.readText('unit') ?? null) : null;
-  const limits = { unit, min: readLimit('min'), max: readLimit('max') };
+  const limits = {
+    unit: row.readText('unit') ?? null,
+    min: row.readValue('min', parseNumber, 'invalid_number') ?? null,
+    max: row.readValue('max', parseNumber, 'invalid_number') ?? null,
+  };
   for (const column of LIMIT_COLUMNS) row.validateValue<unknown>(column, limitFields[column], limits[column]);
   return limits;
 }

@@ -6,6 +6,15 @@ const BUILT_IN_FORMATS: [string, string][] = [
 ];
 const FILLED_CELL_PATTERN = /<(?:\w+:)?c\s[^<>]*?\br="([A-Z]+)(\d+)"[^<>/]*>/g;
 const VALUE_CELL_PATTERN = /<c( [^<>/]*)>(?:<f[^<>]*\/>|<f[^<>]*>[^<]*<\/f>)?<v>([^<]+)<\/v>/g;
+const MERGED_RANGE_PATTERN = /<mergeCell ref="([A-Z]+)(\d+):[A-Z]+(\d+)"/g;
+const OUT_OF_RANGE_ROW_PATTERN = / r="[A-Z]*\d{8}/;
+
+/** The first column of a merged range. The indexes are zero-based and inclusive. */
+export interface MergedRange {
+  columnIndex: number;
+  firstRowIndex: number;
+  lastRowIndex: number;
+}
 
 function getAttribute(element: string, name: string): string {
   return element.split(` ${name}="`)[1]?.split('"')[0] ?? '';
@@ -28,6 +37,7 @@ function getColumnNumber(columnName: string): number {
 
 /** The size of the rectangle from A1 to the last value, which read-excel-file allocates. */
 export function countSpannedCells(sheetXml: string): number {
+  if (OUT_OF_RANGE_ROW_PATTERN.test(sheetXml)) return Infinity;
   let rowCount = 0;
   let columnCount = 0;
   for (const [, columnName = '', rowNumber] of sheetXml.matchAll(FILLED_CELL_PATTERN)) {
@@ -35,6 +45,29 @@ export function countSpannedCells(sheetXml: string): number {
     columnCount = Math.max(columnCount, getColumnNumber(columnName));
   }
   return rowCount * columnCount;
+}
+
+/** The file name of each sheet's part, in the order of the workbook's tabs. */
+export function listSheetFileNames(workbookXml: string, relationshipsXml: string): (string | undefined)[] {
+  const relationships = relationshipsXml.match(/<Relationship [^<>]*>/g) ?? [];
+  const targetsById = new Map(
+    relationships.map((element) => [getAttribute(element, 'Id'), getAttribute(element, 'Target')]),
+  );
+  const sheetElements = workbookXml.split('<sheet ').slice(1);
+  return sheetElements.map((element) =>
+    targetsById
+      .get(getAttribute(` ${element}`, 'r:id'))
+      ?.split('/')
+      .at(-1),
+  );
+}
+
+export function listMergedRanges(sheetXml: string): MergedRange[] {
+  return [...sheetXml.matchAll(MERGED_RANGE_PATTERN)].map(([, columnName = '', firstRowNumber, lastRowNumber]) => ({
+    columnIndex: getColumnNumber(columnName) - 1,
+    firstRowIndex: Number(firstRowNumber) - 1,
+    lastRowIndex: Number(lastRowNumber) - 1,
+  }));
 }
 
 function findDisplayedText(attributes: string, value: string, numberFormats: string[]): string | undefined {

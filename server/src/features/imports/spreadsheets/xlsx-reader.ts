@@ -6,11 +6,24 @@ import { unzip, unzipSync, zipSync, type Unzipped, type UnzipFileInfo } from 'ff
 import readXlsxFile from 'read-excel-file/node';
 import { mapInBatches } from '../batch-iterator';
 import type { Sheet, SheetCell, SheetRow } from './sheet-types';
-import { countSpannedCells, listNumberFormats, preserveDisplayedText } from './xlsx-cells';
+import {
+  countSpannedCells,
+  listMergedRanges,
+  listNumberFormats,
+  listSheetFileNames,
+  preserveDisplayedText,
+  type MergedRange,
+} from './xlsx-cells';
 
 /** Excel stores a time of day as a date at its epoch, which is in 1899 or 1904. */
 const MAX_EPOCH_YEAR = 1904;
 const EXCEL_DIGIT_COUNT = 15;
+
+interface PreparedWorkbook {
+  content: Buffer;
+  /** By sheet index. */
+  mergedRanges: MergedRange[][];
+}
 
 function isXmlPart({ name }: UnzipFileInfo): boolean {
   return /\.(xml|rels)$/.test(name);
@@ -35,22 +48,40 @@ function unpackXmlParts(content: Buffer): Promise<Unzipped> {
 }
 
 /** Checks the limits, of which read-excel-file has none, and returns an uncompressed workbook for it to parse. */
-async function prepareWorkbook(content: Buffer): Promise<Buffer> {
+async function prepareWorkbook(content: Buffer): Promise<PreparedWorkbook> {
   assertUnpackedByteCount(countUnpackedBytes(content));
   const parts = await unpackXmlParts(content);
   const decoder = new TextDecoder();
   const numberFormats = listNumberFormats(decoder.decode(parts['xl/styles.xml']));
+  const rangesByFileName = new Map<string | undefined, MergedRange[]>();
   let cellCount = 0;
   for (const [path, part] of Object.entries(parts)) {
     const xml = decoder.decode(part);
     if (!xml.includes('sheetData')) continue;
     cellCount += countSpannedCells(xml);
     assertCellCount(cellCount);
+    rangesByFileName.set(path.split('/').at(-1), listMergedRanges(xml));
     await setImmediate();
     parts[path] = Buffer.from(preserveDisplayedText(xml, numberFormats));
     await setImmediate();
   }
-  return Buffer.from(zipSync(parts, { level: 0 }));
+  const fileNames = listSheetFileNames(
+    decoder.decode(parts['xl/workbook.xml']),
+    decoder.decode(parts['xl/_rels/workbook.xml.rels']),
+  );
+  return {
+    content: Buffer.from(zipSync(parts, { level: 0 })),
+    mergedRanges: fileNames.map((fileName) => rangesByFileName.get(fileName) ?? []),
+  };
+}
+
+/** A workbook stores a merged cell's value in its first row only. Empty rows stay empty. */
+function fillMergedRange(rows: unknown[][], { columnIndex, firstRowIndex, lastRowIndex }: MergedRange): void {
+  const value = rows[firstRowIndex]?.[columnIndex];
+  if (value === undefined) return;
+  for (const row of rows.slice(firstRowIndex + 1, lastRowIndex + 1)) {
+    if (row.some((cell) => cell !== null)) row[columnIndex] = value;
+  }
 }
 
 function convertCell(value: unknown): SheetCell {
@@ -68,7 +99,9 @@ function convertRow([rowIndex, values]: [number, unknown[]]): SheetRow | undefin
 export async function readXlsx(content: Buffer): Promise<Sheet[]> {
   try {
     const sheets: Sheet[] = [];
-    for (const { sheet: name, data } of await readXlsxFile(await prepareWorkbook(content))) {
+    const workbook = await prepareWorkbook(content);
+    for (const [sheetIndex, { sheet: name, data }] of (await readXlsxFile(workbook.content)).entries()) {
+      for (const range of workbook.mergedRanges[sheetIndex] ?? []) fillMergedRange(data, range);
       sheets.push({ name, rows: await mapInBatches([...data.entries()], convertRow) });
     }
     return sheets;

@@ -19,6 +19,7 @@ export type ImportColumns = Record<string, ImportColumn>;
 export interface HeaderMatch {
   row: SheetRow;
   indexesByColumn: Map<string, number>;
+  requiredColumns: string[];
   missingColumns: string[];
   duplicateColumns: string[];
 }
@@ -30,8 +31,15 @@ function normalizeHeader(cell: SheetCell): string {
 
 function matchRow(row: SheetRow, columns: ImportColumns): HeaderMatch {
   const headers = row.cells.slice(0, MAX_EXCEL_COLUMN_COUNT).map(normalizeHeader);
-  const match: HeaderMatch = { row, indexesByColumn: new Map(), missingColumns: [], duplicateColumns: [] };
+  const match: HeaderMatch = {
+    row,
+    indexesByColumn: new Map(),
+    requiredColumns: [],
+    missingColumns: [],
+    duplicateColumns: [],
+  };
   for (const [key, { getHeader, aliases, isRequired }] of Object.entries(columns)) {
+    if (isRequired) match.requiredColumns.push(key);
     const names = [...listTranslations(getHeader), ...aliases, key].map(normalizeHeader);
     const name = names.find((candidate) => headers.includes(candidate));
     if (name === undefined) {
@@ -44,12 +52,18 @@ function matchRow(row: SheetRow, columns: ImportColumns): HeaderMatch {
   return match;
 }
 
+/** In a header of two rows, merged cells repeat in the second row, which adds subheaders such as Min and Max. */
+function selectHeaderRow(match: HeaderMatch, nextRow: SheetRow | undefined, columns: ImportColumns): HeaderMatch {
+  const nextMatch = nextRow && matchRow(nextRow, columns);
+  return nextMatch && nextMatch.indexesByColumn.size > match.indexesByColumn.size ? nextMatch : match;
+}
+
 /** The first row that has every required column, or else the row that has most columns. */
 export function findHeader(rows: SheetRow[], columns: ImportColumns): HeaderMatch | undefined {
   let bestMatch: HeaderMatch | undefined;
-  for (const row of rows.slice(0, HEADER_SEARCH_ROW_COUNT)) {
+  for (const [index, row] of rows.slice(0, HEADER_SEARCH_ROW_COUNT).entries()) {
     const match = matchRow(row, columns);
-    if (match.missingColumns.length === 0) return match;
+    if (match.missingColumns.length === 0) return selectHeaderRow(match, rows[index + 1], columns);
     if (match.indexesByColumn.size > (bestMatch?.indexesByColumn.size ?? 0)) bestMatch = match;
   }
   return bestMatch;

@@ -6,6 +6,8 @@ import { getCell, type HeaderMatch } from './header-matcher';
 
 const MAX_REPORTED_VALUE_LENGTH = 80;
 const FORMULA_ERROR_PATTERN = /^#(N\/A|NAME\?|(DIV\/0|NULL|NUM|REF|VALUE|SPILL|CALC)!)$/;
+/** Forms mark an optional cell that does not apply with a dash or slash. */
+const NOT_APPLICABLE_PATTERN = /^[-–—/]+$/;
 
 type ErrorDetails = Pick<RowError, 'value' | 'limit' | 'otherRowNumber'>;
 
@@ -51,6 +53,7 @@ export class ImportRow<Column extends string> {
     const cell = getCell(this.header, this.row, column);
     if (cell instanceof Date) return this.addError(column, 'converted_cell');
     if (FORMULA_ERROR_PATTERN.test(cell)) return this.addError(column, 'formula_error');
+    if (NOT_APPLICABLE_PATTERN.test(cell) && !this.header.requiredColumns.includes(column)) return undefined;
     return cell || undefined;
   }
 

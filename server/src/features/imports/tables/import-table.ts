@@ -4,7 +4,7 @@ import type { RowError, RowErrorCode } from '@plant-safety/domain/imports/import
 import type { Translate } from '@plant-safety/locales/translator';
 import type { ImportFile, Sheet, SheetRow } from '../spreadsheets/sheet-types';
 import { readSheets } from '../spreadsheets/spreadsheet-reader';
-import { findHeader, listIgnoredHeaders, type HeaderMatch, type ImportColumns } from './header-matcher';
+import { findHeader, getCell, listIgnoredHeaders, type HeaderMatch, type ImportColumns } from './header-matcher';
 import { ImportRow } from './import-row';
 
 const MAX_LISTED_HEADER_COUNT = 50;
@@ -24,15 +24,17 @@ interface DataSheet extends Sheet {
 }
 
 /** A ledger that is laid out for printing repeats its header on each page. */
-function isDataRow({ rowNumber, cells }: SheetRow, headerRow: SheetRow): boolean {
-  return rowNumber > headerRow.rowNumber && cells.some((cell, index) => cell !== headerRow.cells[index]);
+function isDataRow(row: SheetRow, header: HeaderMatch): boolean {
+  const repeatsHeader = (column: string): boolean =>
+    header.indexesByColumn.has(column) && getCell(header, row, column) === getCell(header, header.row, column);
+  return row.rowNumber > header.row.rowNumber && !header.requiredColumns.every(repeatsHeader);
 }
 
 /** The sheets that have every required column. Without any, those that have some column, to report the others. */
 function selectDataSheets(sheets: Sheet[], columns: ImportColumns): DataSheet[] {
   const candidates = sheets.flatMap(({ name, rows }) => {
     const header = findHeader(rows, columns);
-    return header ? { name, header, rows: rows.filter((row) => isDataRow(row, header.row)) } : [];
+    return header ? { name, header, rows: rows.filter((row) => isDataRow(row, header)) } : [];
   });
   if (sheets.length > 0 && candidates.length === 0) {
     const message = `no row has a header of the columns ${Object.keys(columns).join(', ')}`;
