@@ -1,5 +1,5 @@
 import { ConflictError } from '../errors/domain-errors';
-import type { ActionContext } from '../records/action-context';
+import { getCaptureTime, type ActionContext } from '../records/action-context';
 import { appendEvent, appendJobEvent } from '../records/history-event';
 import { assertAllowed } from '../records/record-assertions';
 import type { Instant } from '../time/instant';
@@ -7,7 +7,7 @@ import { mapGroupPermits, type PermitGroup } from './permit-group';
 import type { PermitNote, PermitStart, PermitSuspension } from './permit-inputs';
 import { assertEffectiveState, assertRequester, isRequesterOrSupervisor } from './permit-permissions';
 import type { Permit } from './permit-schema';
-import { isPermitUnclosed, listOccupants, needsCloseOut, STARTED_STATES } from './permit-status';
+import { getEffectiveState, isPermitUnclosed, listOccupants, needsCloseOut, STARTED_STATES } from './permit-status';
 import { assertNoBlockers, listStartBlockers, type StartFacts } from './start-blockers';
 
 export function startPermit(group: PermitGroup, input: PermitStart, context: ActionContext & StartFacts): PermitGroup {
@@ -26,17 +26,26 @@ export function startPermit(group: PermitGroup, input: PermitStart, context: Act
   }));
 }
 
-/** Also accepted while suspended, so that a second person's reason is recorded and needs its own release. */
+function precedesEndOfWork({ startedAt, endAt, closedAt }: Permit, time: Instant): boolean {
+  return startedAt !== null && time < endAt && (closedAt === null || time < closedAt);
+}
+
+/**
+ * Also accepted while suspended, so that a second person's reason is recorded and needs its own release.
+ * A queued suspension that arrives after the work has ended is stored in the history only.
+ */
 export function suspendPermit(group: PermitGroup, input: PermitSuspension, context: ActionContext): PermitGroup {
-  assertEffectiveState(group.permit, STARTED_STATES, context.now);
+  const { actor, now } = context;
+  if (!precedesEndOfWork(group.permit, getCaptureTime(input, now))) {
+    assertEffectiveState(group.permit, STARTED_STATES, now);
+  }
   return mapGroupPermits(group, (permit) => {
-    if (!STARTED_STATES.includes(permit.state)) return permit;
-    return {
-      ...permit,
-      state: 'suspended',
-      needsRelease: permit.needsRelease || context.actor.id !== permit.requesterId,
-      history: appendEvent(permit.history, 'suspended', context, input),
-    };
+    const history = appendEvent(permit.history, 'suspended', context, input);
+    if (!STARTED_STATES.includes(getEffectiveState(permit, now))) {
+      return permit === group.permit ? { ...permit, history } : permit;
+    }
+    const needsRelease = permit.needsRelease || actor.id !== permit.requesterId;
+    return { ...permit, state: 'suspended', needsRelease, history };
   });
 }
 

@@ -23,6 +23,7 @@ export const userSchema = z.object({
 export const userUpdateSchema = z.object({
   roles: z
     .array(z.enum(ROLES))
+    .max(ROLES.length)
     .overwrite((roles) => [...new Set(roles)])
     .min(1)
     .optional(),

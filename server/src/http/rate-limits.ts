@@ -1,6 +1,7 @@
 import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import { sessionSchema } from '@plant-safety/domain/accounts/account-schema';
 import { DomainError } from '@plant-safety/domain/errors/domain-errors';
+import { IMPORT_KINDS } from '@plant-safety/domain/imports/import-schema';
 import { HOUR_MS, MINUTE_MS } from '@plant-safety/domain/time/instant';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { RateLimitSettings } from '../settings';
@@ -65,7 +66,7 @@ function limitRequests(app: HttpApp, verifiedTokens: VerifiedTokens, settings: R
   const mailLimiter = createLimiter(settings.MAX_MAILS_PER_HOUR, HOUR_MS, getAddressKey);
   const limitersByPath = new Map([
     ['/files', uploadLimiter],
-    ['/imports/equipment', uploadLimiter],
+    ...IMPORT_KINDS.map((kind): [string, Limiter] => [`/imports/${kind}`, uploadLimiter]),
     ['/auth/login', loginLimiter],
     ['/auth/reset-password', loginLimiter],
     ['/auth/request-password-reset', mailLimiter],

@@ -15,8 +15,8 @@ export function generateName(prefix) {
   return `${prefix}-${randomUUID().slice(0, 8)}`;
 }
 
-export function createEquipment(plant) {
-  return plant.addEquipment({ tag: generateName('P') });
+export function createEquipment(plant, overrides = {}) {
+  return plant.addEquipment({ tag: generateName('P'), ...overrides });
 }
 
 export function createArea(plant) {
@@ -47,6 +47,7 @@ export async function createPopulatedPlant(server) {
   const { id: equipmentId } = await createEquipment(plant);
   await admin.patch(`/users/${worker.id}`, { areaIds: [plant.area.id] });
   await worker.sendFile('/files', PDF_BYTES);
+  await admin.sendFile('/imports/equipment', await admin.get('/imports/equipment/template?format=csv'));
   await createFixedHazard(plant);
   await createRiskPoint(plant, { equipmentIds: [equipmentId] });
   await createCertificate(plant);

@@ -8,9 +8,11 @@ import { transferPermits } from '../permits/permit-transfer-service';
 import { replaceInvite } from '../plants/invite-service';
 import { lockPlantAsAdmin } from '../plants/plant-lock';
 import { updatePlantRow } from '../plants/plant-repository';
+import { assertDatabaseTimeZone } from '../plants/time-zone-assertion';
 import { transferRiskPoints } from '../risk-points/risk-point-service';
 import { generateRounds } from '../rounds/round-jobs';
 import { transferRoutes } from '../routes/route-service';
+import { lockForDeactivation } from '../users/assignment-lock';
 import { getUser, listActiveUsers, updateUserRow } from '../users/user-repository';
 import { assertActiveUsers, assertOtherAdminExists } from '../users/user-service';
 import type { WorkTransfer } from '../users/work-transfer';
@@ -24,6 +26,7 @@ export async function updatePlantSettings(
   if (plantId !== context.plantId) throw new NotFoundError('plant', plantId);
   const previousPlant = await lockPlantAsAdmin(context);
   assertCurrentVersion(previousPlant, input.version);
+  if (input.timeZone) await assertDatabaseTimeZone(context.transaction, input.timeZone);
   if (input.plantManagerId) await assertActiveUsers(context.transaction, [input.plantManagerId], 'plantManagerId');
 
   const plant = { ...previousPlant, ...input, version: previousPlant.version + 1 };
@@ -51,6 +54,7 @@ export async function deactivateUser(
 ): Promise<User> {
   const { transaction } = context;
   const plant = await lockPlantAsAdmin(context);
+  await lockForDeactivation(context);
   const user = await getUser(transaction, userId);
   if (!user.active) throw new ConflictError('inactive_user', `user ${userId} is already deactivated`);
   await assertOtherAdminExists(transaction, userId);

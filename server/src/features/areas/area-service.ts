@@ -3,6 +3,7 @@ import { ConflictError } from '@plant-safety/domain/errors/domain-errors';
 import { assertAllowed, assertCurrentVersion } from '@plant-safety/domain/records/record-assertions';
 import { canAdministerPlant } from '@plant-safety/domain/users/user-roles';
 import type { RequestContext } from '../../database/transaction-context';
+import { assertNotArchived } from '../archive-assertions';
 import { deleteAreaMemberships, getAreaForUpdate, insertArea, isAreaInUse, updateAreaRow } from './area-repository';
 
 function assertCanEditAreas({ actor }: RequestContext): void {
@@ -20,6 +21,7 @@ export async function createArea(context: RequestContext, input: AreaInput): Pro
 export async function updateArea(context: RequestContext, areaId: string, input: AreaUpdate): Promise<Area> {
   assertCanEditAreas(context);
   const previousArea = await getAreaForUpdate(context.transaction, areaId);
+  assertNotArchived(previousArea);
   assertCurrentVersion(previousArea, input.version);
   const area = { ...previousArea, ...input, version: previousArea.version + 1 };
   await updateAreaRow(context.transaction, area);

@@ -8,6 +8,7 @@ import {
 import { ValidationError } from '@plant-safety/domain/errors/domain-errors';
 import { assertAllowed, assertCurrentVersion } from '@plant-safety/domain/records/record-assertions';
 import type { RequestContext } from '../../database/transaction-context';
+import { assertNotArchived } from '../archive-assertions';
 import { assertActiveUsers } from '../users/user-service';
 import { getCertificateForUpdate, insertCertificate, updateCertificateRow } from './certificate-repository';
 
@@ -47,6 +48,7 @@ export async function updateCertificate(
 ): Promise<Certificate> {
   assertCanEditCertificates(context);
   const previousCertificate = await getCertificateForUpdate(context.transaction, certificateId);
+  assertNotArchived(previousCertificate);
   assertCurrentVersion(previousCertificate, input.version);
   const fields = { ...previousCertificate, ...input };
   const hasNewHolder = fields.holderId !== previousCertificate.holderId;

@@ -6,6 +6,7 @@ import {
   assertStatusMatchesOrders,
 } from '@plant-safety/domain/work-orders/equipment-repair-status';
 import type { RequestContext } from '../../database/transaction-context';
+import { assertNoArchivedReferences, assertNotArchived } from '../archive-assertions';
 import { archiveEquipmentPlans } from '../maintenance-plans/maintenance-plan-repository';
 import { listOpenWorkOrders } from '../work-orders/work-order-repository';
 import { getEquipmentForUpdate, insertEquipment, updateEquipmentRow } from './equipment-repository';
@@ -25,6 +26,7 @@ export async function createEquipment(context: RequestContext, input: EquipmentI
     archivedAt: null,
     createdAt: context.now,
   };
+  await assertNoArchivedReferences(context.transaction, [equipment]);
   await insertEquipment(context.transaction, equipment);
   return equipment;
 }
@@ -36,10 +38,12 @@ export async function updateEquipment(
 ): Promise<Equipment> {
   assertCanEditEquipment(context);
   const previousEquipment = await getEquipmentForUpdate(context.transaction, equipmentId);
+  assertNotArchived(previousEquipment);
   assertCurrentVersion(previousEquipment, input.version);
   if (input.status)
     assertStatusMatchesOrders(input.status, await listOpenWorkOrders(context.transaction, { equipmentId }));
   const equipment = { ...previousEquipment, ...input, version: previousEquipment.version + 1 };
+  await assertNoArchivedReferences(context.transaction, [equipment], [previousEquipment]);
   await updateEquipmentRow(context.transaction, equipment);
   return equipment;
 }

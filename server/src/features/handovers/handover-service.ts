@@ -8,6 +8,7 @@ import { getHandoverShift } from '@plant-safety/domain/handovers/handover-shifts
 import * as transitions from '@plant-safety/domain/handovers/handover-transitions';
 import type { Shift } from '@plant-safety/domain/plants/plant-shifts';
 import type { RequestContext } from '../../database/transaction-context';
+import { assertNoArchivedReferences } from '../archive-assertions';
 import { getArea } from '../areas/area-repository';
 import { getPlant } from '../plants/plant-repository';
 import { assertActiveUsers } from '../users/user-service';
@@ -31,6 +32,7 @@ export async function previewSummary(context: RequestContext, scope: HandoverSco
 
 export async function createHandover(context: RequestContext, input: HandoverInput): Promise<Handover> {
   const { areaId, shift } = await resolveScope(context, input);
+  await assertNoArchivedReferences(context.transaction, [{ areaId }]);
   if (input.recipientId) await assertActiveUsers(context.transaction, [input.recipientId], 'recipientId');
   const summary = await assembleSummary({ ...context, areaId, shift });
   const handover = transitions.createHandover(input, shift, summary, context);

@@ -10,6 +10,7 @@ import * as transitions from '@plant-safety/domain/hazards/hazard-transitions';
 import type { QueuedInput, ReasonInput } from '@plant-safety/domain/records/field-schemas';
 import { allocateRecordNumber } from '../../database/record-counter';
 import type { RequestContext } from '../../database/transaction-context';
+import { lockForAssignment } from '../users/assignment-lock';
 import { listActiveUsers } from '../users/user-repository';
 import type { WorkTransfer } from '../users/work-transfer';
 import {
@@ -40,6 +41,7 @@ export async function assignHazard(
   input: HazardAssignment,
 ): Promise<Hazard> {
   const { transaction } = context;
+  await lockForAssignment(context);
   const previousHazard = await getHazardForUpdate(transaction, hazardId);
   const users = await listActiveUsers(transaction, {
     roles: ['supervisor'],
@@ -94,6 +96,11 @@ export async function verifyHazard(
   const hazard = transitions.verifyHazard(await getHazardForUpdate(context.transaction, hazardId), input, context);
   await saveHazardTransition(context.transaction, hazard);
   await notifyVerificationResult(context, hazard);
+  if (input.accepted) return hazard;
+
+  // An assignee who was deactivated after completing the fix cannot repeat it.
+  const [assignee] = await listActiveUsers(context.transaction, { ids: [hazard.assigneeId] });
+  if (!assignee) await notifyAssignmentRequired(context, hazard);
   return hazard;
 }
 

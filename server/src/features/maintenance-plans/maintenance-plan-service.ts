@@ -11,6 +11,7 @@ import type { WorkOrder } from '@plant-safety/domain/work-orders/work-order-sche
 import { getDueTime } from '@plant-safety/domain/work-orders/work-order-status';
 import { rescheduleWorkOrder } from '@plant-safety/domain/work-orders/work-order-transitions';
 import type { RequestContext } from '../../database/transaction-context';
+import { assertNotArchived } from '../archive-assertions';
 import { getEquipmentForUpdate } from '../equipment/equipment-repository';
 import { getPlant } from '../plants/plant-repository';
 import { findPlannedWorkOrderForUpdate, saveWorkOrderTransition } from '../work-orders/work-order-repository';
@@ -62,6 +63,7 @@ export async function updateMaintenancePlan(
 ): Promise<MaintenancePlan> {
   assertCanEditPlans(context);
   const previousPlan = await getMaintenancePlanForUpdate(context.transaction, planId);
+  assertNotArchived(previousPlan);
   assertCurrentVersion(previousPlan, input.version);
   const editedPlan = { ...previousPlan, ...input };
   const plan = { ...editedPlan, leadDays: getLeadDays(editedPlan), version: previousPlan.version + 1 };

@@ -7,7 +7,9 @@ import type { Permit } from '@plant-safety/domain/permits/permit-schema';
 import { getTranslator } from '@plant-safety/locales/translator';
 import { allocateRecordNumber } from '../../database/record-counter';
 import type { RequestContext } from '../../database/transaction-context';
+import { assertNoArchivedReferences } from '../archive-assertions';
 import { getPlant } from '../plants/plant-repository';
+import { lockForAssignment } from '../users/assignment-lock';
 import { listActiveUsers } from '../users/user-repository';
 import { updatePermitGroup } from './permit-group-writes';
 import { notifyAboutPermit } from './permit-notifications';
@@ -84,6 +86,8 @@ async function completeDraft(
 }
 
 export async function createPermit(context: RequestContext, input: PermitInput): Promise<Permit> {
+  await lockForAssignment(context);
+  await assertNoArchivedReferences(context.transaction, [input]);
   const { id } = await createDraft(context, input);
   if (input.insideVessel) {
     await createDraft(context, {
@@ -98,8 +102,10 @@ export async function createPermit(context: RequestContext, input: PermitInput):
 }
 
 export async function updatePermit(context: RequestContext, permitId: string, input: PermitUpdate): Promise<Permit> {
-  await updatePermitGroup(context.transaction, permitId, async (group) =>
+  await lockForAssignment(context);
+  const { permit, previousGroup } = await updatePermitGroup(context.transaction, permitId, async (group) =>
     drafts.updateDraft(group, input, await loadDraftContext(context, [input, ...listGroupPermits(group)])),
   );
+  await assertNoArchivedReferences(context.transaction, [permit], [previousGroup.permit]);
   return completeDraft(context, permitId, input);
 }

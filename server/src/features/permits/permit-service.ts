@@ -116,7 +116,8 @@ export async function suspendPermit(
   const suspendedGroup = await updatePermitGroup(context.transaction, permitId, (group) =>
     transitions.suspendPermit(group, input, context),
   );
-  await notifyStopWork(context, suspendedGroup, 'suspended');
+  const states = listGroupPermits(suspendedGroup).map((permit) => getEffectiveState(permit, context.now));
+  if (states.includes('suspended')) await notifyStopWork(context, suspendedGroup, 'suspended');
   return suspendedGroup.permit;
 }
 

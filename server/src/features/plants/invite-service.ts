@@ -29,9 +29,16 @@ export async function replaceInvite(context: RequestContext): Promise<Plant> {
   return getPlant(transaction, plantId);
 }
 
-export async function composeInvitation(context: RequestContext, input: InvitationInput): Promise<MailMessage> {
+async function isRepeatedCommand({ transaction, commandId }: RequestContext): Promise<boolean> {
+  const query = transaction.selectFrom('idempotencyKeys').select('key').where('key', '=', commandId);
+  return (await query.executeTakeFirst()) !== undefined;
+}
+
+/** Returns null for a repeated Idempotency-Key. */
+export async function composeInvitation(context: RequestContext, input: InvitationInput): Promise<MailMessage | null> {
   const { transaction, plantId, actor, now } = context;
   assertAllowed(canAdministerPlant(actor), actor, 'send an invitation');
+  if (await isRepeatedCommand(context)) return null;
   const plant = await getPlant(transaction, plantId);
   const { inviteCode, inviteExpiresAt } = plant;
   if (!inviteCode || !inviteExpiresAt || inviteExpiresAt < now) {

@@ -37,7 +37,9 @@ export function registerPlantRoutes(app: HttpApp, dependencies: ServerDependenci
 
   app.post('/plants/send-invite', { schema: { body: invitationInputSchema } }, async (request) => {
     const message = await request.runRead((context) => composeInvitation(context, request.body));
-    await sendInvitation(dependencies, message);
+    if (message) await sendInvitation(dependencies, message);
+    // Stores the Idempotency-Key only after the delivery, so that a failed one can be retried.
+    await request.runWrite(getPlant, ({ transaction, plantId }) => getPlant(transaction, plantId));
     return {};
   });
 }

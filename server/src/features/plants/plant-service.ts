@@ -9,6 +9,7 @@ import { listRoleHolderIds, notifyUsers } from '../notifications/notification-se
 import { addUserToPlant } from '../users/user-repository';
 import { generateInvite } from './invite-service';
 import { findInvite, getPlant, insertPlant } from './plant-repository';
+import { assertDatabaseTimeZone } from './time-zone-assertion';
 
 const CREATOR_ROLES: Role[] = ['admin', 'supervisor', 'ehs'];
 
@@ -24,6 +25,7 @@ async function addMembership(accountContext: AccountContext, plantId: string, ro
 
 export async function createPlant(context: AccountContext, input: PlantInput): Promise<Plant> {
   const { transaction, actor, now, commandId } = context;
+  await assertDatabaseTimeZone(transaction, input.timeZone);
   const plant: Plant = {
     id: input.id ?? commandId,
     name: input.name,

@@ -14,6 +14,7 @@ import * as transitions from '@plant-safety/domain/process-cards/process-card-tr
 import { assertAllowed } from '@plant-safety/domain/records/record-assertions';
 import type { Trend } from '@plant-safety/domain/rounds/round-schema';
 import type { RequestContext } from '../../database/transaction-context';
+import { assertNoArchivedReferences } from '../archive-assertions';
 import { listTrends } from '../rounds/result-repository';
 import { reviseLinkedRoutes } from '../routes/route-parameter-service';
 import {
@@ -44,6 +45,7 @@ export async function createProcessCard(context: RequestContext, input: ProcessC
     archivedAt: null,
     createdAt: context.now,
   };
+  await assertNoArchivedReferences(context.transaction, [card, ...card.parameters]);
   await insertProcessCard(context.transaction, card);
   await insertRevision(context, card, null);
   return card;
@@ -58,6 +60,11 @@ export async function reviseProcessCard(
   const previousCard = await getProcessCardForUpdate(context.transaction, cardId);
   const parameters = input.parameters ? createParameters(input.parameters) : previousCard.parameters;
   const card = transitions.reviseProcessCard(previousCard, input, parameters);
+  await assertNoArchivedReferences(
+    context.transaction,
+    [card, ...parameters],
+    [previousCard, ...previousCard.parameters],
+  );
   await updateProcessCardRow(context.transaction, card);
   await insertRevision(context, card, input.reason);
   await reviseLinkedRoutes(context.transaction, listParameterChanges(previousCard.parameters, parameters));

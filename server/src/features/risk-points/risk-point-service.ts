@@ -3,6 +3,7 @@ import { canEditRiskPoints } from '@plant-safety/domain/risk-points/risk-point-p
 import type { RiskPoint, RiskPointInput, RiskPointUpdate } from '@plant-safety/domain/risk-points/risk-point-schema';
 import * as transitions from '@plant-safety/domain/risk-points/risk-point-transitions';
 import type { RequestContext } from '../../database/transaction-context';
+import { assertNoArchivedReferences, assertNotArchived } from '../archive-assertions';
 import { assertActiveUsers } from '../users/user-service';
 import type { WorkTransfer } from '../users/work-transfer';
 import {
@@ -20,6 +21,7 @@ export async function createRiskPoint(context: RequestContext, input: RiskPointI
   assertCanEditRiskPoints(context);
   const riskPoint = transitions.createRiskPoint(input, context);
   await assertActiveUsers(context.transaction, [riskPoint.ownerId], 'ownerId');
+  await assertNoArchivedReferences(context.transaction, [riskPoint]);
   await insertRiskPoint(context.transaction, riskPoint);
   return riskPoint;
 }
@@ -31,7 +33,10 @@ export async function updateRiskPoint(
 ): Promise<RiskPoint> {
   assertCanEditRiskPoints(context);
   const { transaction } = context;
-  const riskPoint = transitions.reviseRiskPoint(await getRiskPointForUpdate(transaction, riskPointId), input);
+  const previousRiskPoint = await getRiskPointForUpdate(transaction, riskPointId);
+  assertNotArchived(previousRiskPoint);
+  const riskPoint = transitions.reviseRiskPoint(previousRiskPoint, input);
+  await assertNoArchivedReferences(transaction, [riskPoint], [previousRiskPoint]);
   if (input.ownerId) await assertActiveUsers(transaction, [input.ownerId], 'ownerId');
   await updateRiskPointRows(transaction, riskPoint);
   return riskPoint;

@@ -10,6 +10,7 @@ import type {
 } from '@plant-safety/domain/routes/route-schema';
 import * as transitions from '@plant-safety/domain/routes/route-transitions';
 import type { RequestContext } from '../../database/transaction-context';
+import { assertNoArchivedReferences } from '../archive-assertions';
 import { rescheduleRounds } from '../rounds/round-scheduler';
 import { assertActiveUsers } from '../users/user-service';
 import type { WorkTransfer } from '../users/work-transfer';
@@ -41,6 +42,7 @@ export async function createRoute(context: RequestContext, input: RouteInput): P
   assertCanEditRoutes(context);
   await assertActiveUsers(context.transaction, input.assigneeIds, 'assigneeIds');
   const route = transitions.createRoute(input, await createCheckpoints(context, input.checkpoints), context);
+  await assertNoArchivedReferences(context.transaction, [route, ...route.checkpoints]);
   await insertRoute(context.transaction, route);
   await rescheduleRounds(context, [route]);
   return route;
@@ -53,6 +55,11 @@ export async function updateRoute(context: RequestContext, routeId: string, inpu
   const previousRoute = await getRouteForUpdate(transaction, routeId);
   if (input.assigneeIds) await assertActiveUsers(transaction, input.assigneeIds, 'assigneeIds');
   const route = transitions.reviseRoute(previousRoute, input, checkpoints ?? previousRoute.checkpoints);
+  await assertNoArchivedReferences(
+    transaction,
+    [route, ...route.checkpoints],
+    [previousRoute, ...previousRoute.checkpoints],
+  );
   await insertRouteVersion(transaction, route);
   await rescheduleRounds(context, [route]);
   return route;

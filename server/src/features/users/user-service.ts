@@ -3,6 +3,7 @@ import { ConflictError, ValidationError } from '@plant-safety/domain/errors/doma
 import type { User, UserUpdate } from '@plant-safety/domain/users/user-schema';
 import type { Transaction } from '../../database/tables';
 import type { AccountContext, RequestContext } from '../../database/transaction-context';
+import { assertNoArchivedReferences } from '../archive-assertions';
 import { lockPlantAsAdmin } from '../plants/plant-lock';
 import { getUser, listActiveUsers, replaceUserAreas, updateUserRow } from './user-repository';
 
@@ -28,6 +29,7 @@ export async function updateUser(
   const { transaction } = context;
   await lockPlantAsAdmin(context);
   await getUser(transaction, userId);
+  await assertNoArchivedReferences(transaction, [{ areaIds }]);
   if (roles && !roles.includes('admin')) await assertOtherAdminExists(transaction, userId);
   if (roles) await updateUserRow(transaction, userId, { roles });
   if (areaIds) await replaceUserAreas(transaction, userId, areaIds);

@@ -15,6 +15,7 @@ import type { Transaction } from '../../database/tables';
 import type { PlantContext, RequestContext } from '../../database/transaction-context';
 import { getEquipment, getEquipmentForUpdate, updateEquipmentStatus } from '../equipment/equipment-repository';
 import { getHazardForUpdate } from '../hazards/hazard-repository';
+import { lockForAssignment } from '../users/assignment-lock';
 import { listActiveUsers } from '../users/user-repository';
 import type { WorkTransfer } from '../users/work-transfer';
 import {
@@ -63,6 +64,7 @@ export async function assignWorkOrder(
   input: WorkOrderAssignment,
 ): Promise<WorkOrder> {
   const { transaction } = context;
+  await lockForAssignment(context);
   const previousOrder = await getWorkOrderForUpdate(transaction, workOrderId);
   const records = await getAssignmentRecords(transaction, previousOrder, input.assigneeId);
   const workOrder = assignment.assignWorkOrder(previousOrder, input, context, records);
@@ -78,6 +80,7 @@ export async function startWorkOrder(
   input: QueuedInput,
 ): Promise<WorkOrder> {
   const { transaction, actor } = context;
+  await lockForAssignment(context);
   const previousOrder = await getWorkOrderForUpdate(transaction, workOrderId);
   const records = await getAssignmentRecords(transaction, previousOrder, actor.id);
   const workOrder = transitions.startWorkOrder(previousOrder, input, context, records);

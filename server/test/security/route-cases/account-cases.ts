@@ -1,6 +1,14 @@
 import { registerPushToken } from '../../features/push/push-fixtures';
 import { addWorker, generateName, getInviteCode } from '../security-fixtures';
-import { ACCOUNTS, ADMINS, allowInOwnPlant, EVERYONE, listReadCases, targetRecord, type RouteCase } from './route-case';
+import {
+  ACCOUNTS,
+  ADMINS,
+  allowInOwnPlant,
+  ALL_ACTORS,
+  listReadCases,
+  targetRecord,
+  type RouteCase,
+} from './route-case';
 
 const PUSH_TOKEN = { provider: 'fcm', token: 'device-token' };
 
@@ -13,22 +21,22 @@ function targetNewWorker(body = undefined) {
 export const ACCOUNT_CASES: RouteCase[] = [
   {
     route: 'POST /auth/register',
-    allowed: EVERYONE,
+    allowed: ALL_ACTORS,
     prepareRequest: (_plant, { password }) => ({ body: { name: 'Li Wei', email: generateEmail(), password } }),
   },
   {
     route: 'POST /auth/login',
-    allowed: EVERYONE,
+    allowed: ALL_ACTORS,
     prepareRequest: (plant, { password }) => ({ body: { email: plant.worker.email, password } }),
   },
   {
     route: 'POST /auth/request-password-reset',
-    allowed: EVERYONE,
+    allowed: ALL_ACTORS,
     prepareRequest: () => ({ body: { email: generateEmail() } }),
   },
   {
     route: 'POST /auth/reset-password',
-    allowed: EVERYONE,
+    allowed: ALL_ACTORS,
     async prepareRequest(plant, server) {
       const { id, email } = await addWorker(plant, server);
       const { code } = await plant.admin.post(`/users/${id}/reset-code`);

@@ -1,6 +1,6 @@
 import { createAssignedHazard } from '../../features/hazards/hazard-fixtures';
 import { PDF_BYTES } from '../../features/training/training-fixtures';
-import { allowInOwnPlant, EVERYONE, MEMBERS, targetRecord, type RouteCase } from './route-case';
+import { allowInOwnPlant, ALL_ACTORS, MEMBERS, targetRecord, type RouteCase } from './route-case';
 
 async function uploadFile(plant) {
   return (await plant.worker.sendFile('/files', PDF_BYTES)).body;
@@ -13,8 +13,8 @@ async function targetNotification(plant) {
 }
 
 export const PLATFORM_CASES: RouteCase[] = [
-  { route: 'GET /health', allowed: EVERYONE },
-  { route: 'GET /openapi.json', allowed: EVERYONE },
+  { route: 'GET /health', allowed: ALL_ACTORS },
+  { route: 'GET /openapi.json', allowed: ALL_ACTORS },
   { route: 'GET /changes', allowed: allowInOwnPlant(MEMBERS) },
   { route: 'GET /events', allowed: allowInOwnPlant(MEMBERS) },
 

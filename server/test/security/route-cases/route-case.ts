@@ -29,7 +29,7 @@ export const MANAGERS = ['supervisor', 'ehs', 'admin'];
 export const EDITORS = ['ehs', 'admin'];
 export const ADMINS = ['admin'];
 export const ACCOUNTS = [...MEMBERS, 'foreignAdmin', 'nonMember'];
-export const EVERYONE = [...ACCOUNTS, 'deactivated', 'anonymous'];
+export const ALL_ACTORS = [...ACCOUNTS, 'deactivated', 'anonymous'];
 
 /** For a request that names no record: another plant's admin succeeds too, within that plant. */
 export function allowInOwnPlant(actorNames) {
