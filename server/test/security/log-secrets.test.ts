@@ -30,35 +30,36 @@ beforeEach(async () => {
   plant = await server.createPlant();
 });
 
-async function expectLogWithoutSecrets(expectedText, secrets) {
+/** Waits until the log contains `expectedText`. */
+async function listLoggedSecrets(expectedText, secrets) {
   await waitUntil(() => log.includes(expectedText));
   const commonSecrets = [server.password, plant.admin.token, plant.worker.token, plant.inviteCode, '$argon2'];
-  expect([...commonSecrets, ...secrets].filter((secret) => log.includes(secret))).toEqual([]);
+  return [...commonSecrets, ...secrets].filter((secret) => log.includes(secret));
 }
 
 test('an incorrect password is not logged', async () => {
   await server.anonymous.sendRequest('POST', '/auth/login', { email: plant.worker.email, password: PASSWORD });
 
-  await expectLogWithoutSecrets('"status":401', [PASSWORD]);
+  expect(await listLoggedSecrets('"status":401', [PASSWORD])).toEqual([]);
 });
 
 test('a password in malformed JSON is not logged', async () => {
   const headers = { 'content-type': 'application/json' };
   await fetch(`${server.url}/auth/login`, { method: 'POST', headers, body: `{"password":"${PASSWORD}",` });
 
-  await expectLogWithoutSecrets('"status":400', [PASSWORD]);
+  expect(await listLoggedSecrets('"status":400', [PASSWORD])).toEqual([]);
 });
 
 test('a refused token is not logged', async () => {
   await new HttpClient(server.url, 'refused-token').sendRequest('GET', '/me');
 
-  await expectLogWithoutSecrets('"status":401', ['refused-token']);
+  expect(await listLoggedSecrets('"status":401', ['refused-token'])).toEqual([]);
 });
 
 test('the query string of an unknown route is not logged', async () => {
   await plant.worker.sendRequest('GET', '/unknown?token=query-token');
 
-  await expectLogWithoutSecrets('"status":404', ['query-token']);
+  expect(await listLoggedSecrets('"status":404', ['query-token'])).toEqual([]);
 });
 
 test('a password reset logs neither its code nor the new password', async () => {
@@ -69,19 +70,19 @@ test('a password reset logs neither its code nor the new password', async () => 
     password: PASSWORD,
   });
 
-  await expectLogWithoutSecrets('/auth/reset-password', [code, token, PASSWORD]);
+  expect(await listLoggedSecrets('/auth/reset-password', [code, token, PASSWORD])).toEqual([]);
 });
 
 test('a failed reset mail is logged without its code', async () => {
   await server.anonymous.post('/auth/request-password-reset', { email: plant.worker.email });
 
-  await expectLogWithoutSecrets('SMTP connection refused', rejectedMails.at(-1).text.match(/\d{8}/));
+  expect(await listLoggedSecrets('SMTP connection refused', rejectedMails.at(-1).text.match(/\d{8}/))).toEqual([]);
 });
 
 test('a failed invitation is logged without the invite code', async () => {
   await plant.admin.sendRequest('POST', '/plants/send-invite', { email: 'invitee@example.com' });
 
-  await expectLogWithoutSecrets('SMTP connection refused', [plant.inviteCode]);
+  expect(await listLoggedSecrets('SMTP connection refused', [plant.inviteCode])).toEqual([]);
 });
 
 test('a failed push is logged without its token', async () => {
@@ -89,7 +90,7 @@ test('a failed push is logged without its token', async () => {
   await reportHazard(plant);
   await server.runJobs();
 
-  await expectLogWithoutSecrets('FCM connection refused', [pushToken]);
+  expect(await listLoggedSecrets('FCM connection refused', [pushToken])).toEqual([]);
 });
 
 test('a database error is logged without the password hash in its row', async () => {
@@ -97,5 +98,5 @@ test('a database error is logged without the password hash in its row', async ()
   await expect(server.registerUser({ password: PASSWORD })).rejects.toThrow('internal_error');
   await server.queryDatabase('alter table credentials drop constraint always_fails');
 
-  await expectLogWithoutSecrets('always_fails', [PASSWORD]);
+  expect(await listLoggedSecrets('always_fails', [PASSWORD])).toEqual([]);
 });
