@@ -1,7 +1,9 @@
 import type { Instant } from '@plant-safety/domain/time/instant';
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { Kysely, PostgresDialect } from 'kysely';
 import { Pool, TypeOverrides, types, type PoolConfig } from 'pg';
 import type { Logger } from 'pino';
+import { ColumnNamePlugin } from './column-name-plugin';
+import { createPreparingPool } from './prepared-statements';
 import type { Database, Tables } from './tables';
 
 const POOL_SIZE = 16;
@@ -42,5 +44,6 @@ export function connectDatabase(databaseUrl: string, logger: Logger): Database {
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
 
-  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin()] });
+  const dialect = new PostgresDialect({ pool: createPreparingPool(pool) });
+  return new Kysely<Tables>({ dialect, plugins: [new ColumnNamePlugin()] });
 }

@@ -5,6 +5,9 @@ import type { Tables, Transaction } from './tables';
 
 type HistoryTableName = { [Name in keyof Tables]: Tables[Name] extends HistoryTable ? Name : never }[keyof Tables];
 
+/** The capture and receipt times of a child row inside a JSON value. */
+export const jsonTimeColumns = sql`format_instant(at) as at, format_instant(received_at) as "receivedAt"`;
+
 /** The `history` column of a query on `recordTable`. */
 export function selectHistory<Action extends string>(
   historyTable: HistoryTableName,
@@ -12,7 +15,7 @@ export function selectHistory<Action extends string>(
 ): AliasedRawBuilder<HistoryEvent<Action>[], 'history'> {
   return sql<HistoryEvent<Action>[]>`(
     select coalesce(json_agg(event), '[]') from (
-      select id, action, user_id, target_user_id, note, format_instant(at) as at, format_instant(received_at) as received_at
+      select id, action, user_id as "userId", target_user_id as "targetUserId", note, ${jsonTimeColumns}
       from ${sql.table(historyTable)}
       where record_id = ${sql.ref(`${recordTable}.id`)}
       order by event_index

@@ -65,7 +65,8 @@ export async function selectPage<
     .where(({ and }) => and(listConditions(filter, options)))
     .orderBy(sql.ref(options.timeColumn), 'desc')
     .orderBy(sql.ref('id'), 'desc')
-    .limit(limit + 1)
+    // With a parameter, the planner assumes a tenth of the table and never reuses a plan.
+    .limit(sql.lit(limit + 1))
     .execute();
   const items = rows.slice(0, limit);
   const lastItem = rows.length > limit ? items.at(-1) : undefined;

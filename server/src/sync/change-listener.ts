@@ -42,6 +42,10 @@ export class ChangeListener {
     return () => this.emitter.off('change', handler);
   }
 
+  countSubscribers(): number {
+    return this.emitter.listenerCount('change');
+  }
+
   private scheduleReconnection(): void {
     clearTimeout(this.reconnectTimer);
     if (this.isStopped) return;

@@ -19,6 +19,7 @@ export function getRetentionStart(now: Instant): Instant {
   return addDuration(now, -RETENTION_MS);
 }
 
+/** The subquery hides the length of the list from the planner, which otherwise plans the statement for each pull. */
 export function matchChangedIds(changedIds: ChangedIds): RawBuilder<boolean> {
-  return changedIds === null ? sql`true` : sql`id = any(${changedIds})`;
+  return changedIds === null ? sql`true` : sql`id = any(array(select unnest(${changedIds}::uuid[])))`;
 }

@@ -25,13 +25,15 @@ describe('GET /events', () => {
 describe('createEventStream', () => {
   let emitChange;
   let stream;
+  let streamCount;
   beforeEach(() => {
     jest.useFakeTimers();
     const subscribe = (handler) => {
       emitChange = handler;
       return () => undefined;
     };
-    stream = createEventStream({ subscribe }, 'own-plant');
+    streamCount = 1;
+    stream = createEventStream({ subscribe, countSubscribers: () => streamCount }, 'own-plant');
     stream.read();
   });
   afterEach(() => jest.useRealTimers());
@@ -48,6 +50,15 @@ describe('createEventStream', () => {
     }
 
     expect(readEventNames(5000)).toEqual(['invalidation', 'invalidation']);
+  });
+
+  test('delays an invalidation by a random share of 1.5 s when many phones are connected', () => {
+    streamCount = 6000;
+    jest.spyOn(Math, 'random').mockReturnValueOnce(0.5);
+
+    emitChange('own-plant');
+
+    expect([readEventNames(749), readEventNames(1)]).toEqual([[], ['invalidation']]);
   });
 
   test("ignores another plant's change", () => {

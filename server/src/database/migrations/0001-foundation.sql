@@ -27,9 +27,11 @@ create function has_any_role(variadic roles text[]) returns boolean language sql
 create function format_instant(instant timestamptz) returns text language sql stable parallel safe
   return to_char(instant at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"');
 
--- Applies the steps of normalizeSearchText.
+-- Applies the steps of normalizeSearchText. The `case` and `replace` only spare the two slow functions most work.
 create function normalize_search_text(content text) returns text language sql immutable parallel safe
-  return regexp_replace(lower(normalize(content, nfkc)), '[\s\-_./]', '', 'g');
+  return regexp_replace(
+    replace(lower(case when content is nfkc normalized then content else normalize(content, nfkc) end), ' ', ''),
+    '[\s\-_./]', '', 'g');
 
 -- Grants privileges to the application role and limits them to rows of the current plant.
 create procedure grant_plant_access(table_name regclass, privileges text) language plpgsql as $$ begin

@@ -59,7 +59,7 @@ create table results (
   check ((value is null) <> (skip_reason is null))
 );
 create index on results (plant_id, at);
-create index on results (checkpoint_id, at);
+create index on results (checkpoint_id, at, receipt_index);
 create index on results (equipment_id, at) where equipment_id is not null;
 create index on results (risk_point_id, at) where risk_point_id is not null;
 create index on results (parameter_id, at) where parameter_id is not null;

@@ -7,6 +7,7 @@ import { selectPage } from '../../database/pagination';
 import { requireRow } from '../../database/row-assertions';
 import type { Tables, Transaction } from '../../database/tables';
 import { selectPermits } from '../permits/permit-repository';
+import { isCorrectedResult } from '../rounds/result-repository';
 import type { ResolvedFilter } from './export-filter';
 
 export interface BatchFilter extends ResolvedFilter {
@@ -106,14 +107,6 @@ export function listPermitBatch(
   return selectPage(query, { limit, cursor }, { timeColumn: 'startAt', searchExpressions: [] });
 }
 
-// As `where` conditions, these comparisons would make the planner scan the checkpoint's whole history for each row.
-const isCorrectedColumn = sql<boolean>`(
-  select bool_or(
-    other.checkpoint_id = results.checkpoint_id and (other.at, other.receipt_index) > (results.at, results.receipt_index)
-  )
-  from results as other where other.round_id = results.round_id
-)`.as('isCorrected');
-
 export async function listResultBatch(
   transaction: Transaction,
   { limit, cursor, ...filter }: BatchFilter,
@@ -126,7 +119,7 @@ export async function listResultBatch(
     .select([
       sql<string>`(select route_name from rounds where rounds.id = round_id)`.as('routeName'),
       sql<string>`(select area_id from rounds where rounds.id = round_id)`.as('areaId'),
-      isCorrectedColumn,
+      isCorrectedResult.as('isCorrected'),
     ])
     .where(matchFilter('results', filter));
   return selectPage(query, { limit, cursor }, { timeColumn: 'at', searchExpressions: [] });

@@ -2,11 +2,21 @@ import { listHazardVerifiers } from '@plant-safety/domain/hazards/hazard-permiss
 import type { Hazard } from '@plant-safety/domain/hazards/hazard-schema';
 import { UNFIXED_STATES } from '@plant-safety/domain/hazards/hazard-status';
 import { selectAreaSupervisors } from '@plant-safety/domain/users/user-roles';
+import type { User } from '@plant-safety/domain/users/user-schema';
 import type { MessageKey } from '@plant-safety/locales/translator';
 import type { PlantContext } from '../../database/transaction-context';
-import { listAreaSupervisorIds, listRoleHolderIds, notifyUsers } from '../notifications/notification-service';
+import { listAreaSupervisorIds, listAreaSupervisors, listRoleHolderIds, notifyRecipients, notifyUsers, type NotificationContent } from '../notifications/notification-service';
 import { getPlant } from '../plants/plant-repository';
 import { listActiveUsers } from '../users/user-repository';
+
+function buildContent(hazard: Hazard, titleKey: MessageKey): NotificationContent {
+  return {
+    recordType: 'hazard',
+    recordId: hazard.id,
+    urgent: hazard.grade === 'major' && UNFIXED_STATES.includes(hazard.state),
+    getText: (t) => ({ title: t(titleKey), body: `${hazard.number} · ${hazard.title}` }),
+  };
+}
 
 function notifyAboutHazard(
   context: PlantContext,
@@ -14,22 +24,26 @@ function notifyAboutHazard(
   titleKey: MessageKey,
   recipientIds: (string | null)[],
 ): Promise<void> {
-  return notifyUsers(context, recipientIds, {
-    recordType: 'hazard',
-    recordId: hazard.id,
-    urgent: hazard.grade === 'major' && UNFIXED_STATES.includes(hazard.state),
-    getText: (t) => ({ title: t(titleKey), body: `${hazard.number} · ${hazard.title}` }),
-  });
+  return notifyUsers(context, recipientIds, buildContent(hazard, titleKey));
+}
+
+/** The users to notify when `hazard` needs an assignee. */
+export async function listAssigners(context: PlantContext, hazard: Hazard): Promise<User[]> {
+  const { transaction, plantId } = context;
+  const supervisors = await listAreaSupervisors(context, hazard.areaId);
+  if (hazard.grade === 'general') return supervisors;
+
+  const { plantManagerId } = await getPlant(transaction, plantId);
+  return [...supervisors, ...(await listActiveUsers(transaction, { roles: ['ehs'], ids: [plantManagerId] }))];
+}
+
+export function notifyAssigners(context: PlantContext, hazard: Hazard, assigners: User[]): Promise<void> {
+  const titleKey = hazard.grade === 'general' ? 'hazards.notifications.reported' : 'hazards.notifications.major';
+  return notifyRecipients(context, assigners, buildContent(hazard, titleKey));
 }
 
 export async function notifyAssignmentRequired(context: PlantContext, hazard: Hazard): Promise<void> {
-  const supervisorIds = await listAreaSupervisorIds(context, hazard.areaId);
-  if (hazard.grade === 'general')
-    return notifyAboutHazard(context, hazard, 'hazards.notifications.reported', supervisorIds);
-
-  const { plantManagerId } = await getPlant(context.transaction, context.plantId);
-  const recipientIds = [...supervisorIds, ...(await listRoleHolderIds(context, 'ehs')), plantManagerId];
-  return notifyAboutHazard(context, hazard, 'hazards.notifications.major', recipientIds);
+  return notifyAssigners(context, hazard, await listAssigners(context, hazard));
 }
 
 export function notifyHazardAssigned(context: PlantContext, hazard: Hazard): Promise<void> {

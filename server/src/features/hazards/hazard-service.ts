@@ -14,6 +14,8 @@ import { lockForAssignment } from '../users/assignment-lock';
 import { listActiveUsers } from '../users/user-repository';
 import type { WorkTransfer } from '../users/work-transfer';
 import {
+  listAssigners,
+  notifyAssigners,
   notifyAssignmentRequired,
   notifyHazardAssigned,
   notifyHazardRejected,
@@ -28,10 +30,12 @@ import {
 } from './hazard-repository';
 
 export async function reportHazard(context: RequestContext, input: HazardInput): Promise<Hazard> {
-  const number = await allocateRecordNumber(context.transaction, 'hazard');
-  const hazard = { ...transitions.reportHazard(input, context), number };
+  const unnumberedHazard = transitions.reportHazard(input, context);
+  // Every read precedes the counter's lock, for which the plant's other reports wait.
+  const assigners = await listAssigners(context, unnumberedHazard);
+  const hazard = { ...unnumberedHazard, number: await allocateRecordNumber(context.transaction, 'hazard') };
   await insertHazard(context.transaction, hazard);
-  await notifyAssignmentRequired(context, hazard);
+  await notifyAssigners(context, hazard, assigners);
   return hazard;
 }
 

@@ -12,7 +12,7 @@ import {
   type SelectQueryBuilder,
   type SqlBool,
 } from 'kysely';
-import { selectHistory } from '../../database/history-repository';
+import { jsonTimeColumns, selectHistory } from '../../database/history-repository';
 import { selectPage } from '../../database/pagination';
 import { requireRow } from '../../database/row-assertions';
 import { lockRows } from '../../database/row-locks';
@@ -34,9 +34,15 @@ function selectChildRows<Field extends keyof Permit>(
   )`.as(field);
 }
 
-const timeColumns = sql`format_instant(at) as at, format_instant(received_at) as received_at`;
-const measureColumns = sql`id, key, text, checked, not_applicable_reason, checked_by_id, format_instant(checked_at) as checked_at`;
-const gasTestColumns = sql`id, tester_id, sample_point, flammable_pct, lel_class, oxygen_pct, toxic_readings, passed, ${timeColumns}`;
+const approvalColumns = sql`user_id as "userId", decision, note, format_instant(at) as at`;
+const workerColumns = sql`name, user_id as "userId", certificate_expires_on as "certificateExpiresOn"`;
+const measureColumns = sql`
+  id, key, text, checked, not_applicable_reason as "notApplicableReason", checked_by_id as "checkedById",
+  format_instant(checked_at) as "checkedAt"`;
+const gasTestColumns = sql`
+  id, tester_id as "testerId", sample_point as "samplePoint", flammable_pct as "flammablePct", lel_class as "lelClass",
+  oxygen_pct as "oxygenPct", toxic_readings as "toxicReadings", passed, ${jsonTimeColumns}`;
+const entryColumns = sql`id, name, user_id as "userId", direction, recorder_id as "recorderId", ${jsonTimeColumns}`;
 const approverIds: RawBuilder<string[]> =
   sql`array(select user_id from permit_approvers where permit_id = permits.id order by row_index)`;
 
@@ -46,11 +52,11 @@ export function selectPermits(transaction: Transaction): SelectQueryBuilder<Tabl
     .selectAll()
     .select([
       approverIds.as('approverIds'),
-      selectChildRows('approvals', 'permitApprovals', sql`user_id, decision, note, format_instant(at) as at`),
-      selectChildRows('workers', 'permitWorkers', sql`name, user_id, certificate_expires_on`),
+      selectChildRows('approvals', 'permitApprovals', approvalColumns),
+      selectChildRows('workers', 'permitWorkers', workerColumns),
       selectChildRows('measures', 'permitMeasures', measureColumns),
       selectChildRows('gasTests', 'permitGasTests', gasTestColumns),
-      selectChildRows('entries', 'permitEntries', sql`id, name, user_id, direction, recorder_id, ${timeColumns}`),
+      selectChildRows('entries', 'permitEntries', entryColumns),
       selectHistory<PermitAction>('permitEvents', 'permits'),
     ]);
 }

@@ -18,7 +18,7 @@ type StoredRevision = Omit<Revision, 'changes'> & { parameters: Parameter[] };
 function selectParameters(cardIdColumn: string, versionColumn: string): AliasedRawBuilder<Parameter[], 'parameters'> {
   return sql<Parameter[]>`(
     select coalesce(json_agg(parameter), '[]') from (
-      select id, name, equipment_id, unit, min, max, consequence, response
+      select id, name, equipment_id as "equipmentId", unit, min, max, consequence, response
       from parameter_versions
       where card_id = ${sql.ref(cardIdColumn)} and card_version = ${sql.ref(versionColumn)}
       order by parameter_index

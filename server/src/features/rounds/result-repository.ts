@@ -10,21 +10,27 @@ import type { PlantContext } from '../../database/transaction-context';
 
 const TREND_DURATION_MS = 30 * DAY_MS;
 
-/** True for a row of `results` that no later result of the same round and checkpoint has corrected. */
-export const isLatestResult = sql<boolean>`receipt_index = (
-  select receipt_index from results as latest
-  where latest.round_id = results.round_id and latest.checkpoint_id = results.checkpoint_id
-  order by latest.at desc, latest.receipt_index desc limit 1
+/**
+ * True for a row of `results` that a later result of the same round and checkpoint replaces. As `where` conditions, the
+ * comparisons would make the planner scan the checkpoint's whole history for each row.
+ */
+export const isCorrectedResult = sql<boolean>`(
+  select bool_or(
+    other.checkpoint_id = results.checkpoint_id and (other.at, other.receipt_index) > (results.at, results.receipt_index)
+  )
+  from results as other where other.round_id = results.round_id
 )`;
 
-/** The numeric results that count. */
+export const isLatestResult = sql<boolean>`not ${isCorrectedResult}`;
+
+/** The numeric results that count. With `= 'number'`, the planner would expect one row and ignore a limit. */
 function selectReadings(
   transaction: Transaction,
 ): SelectQueryBuilder<Tables, 'results', { at: Instant; value: number }> {
   return transaction
     .selectFrom('results')
     .select(['at', sql<number>`value`.as('value')])
-    .where(sql<boolean>`jsonb_typeof(value) = 'number'`)
+    .where(sql<boolean>`jsonb_typeof(value) <> 'boolean'`)
     .where(isLatestResult);
 }
 

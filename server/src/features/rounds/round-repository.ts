@@ -3,6 +3,7 @@ import { DRIFT_READING_COUNT } from '@plant-safety/domain/rounds/reading-limits'
 import type { Result, Round, RoundFilter } from '@plant-safety/domain/rounds/round-schema';
 import { addDuration, DAY_MS, type Instant } from '@plant-safety/domain/time/instant';
 import { sql, type SelectQueryBuilder } from 'kysely';
+import { jsonTimeColumns } from '../../database/history-repository';
 import { selectPage } from '../../database/pagination';
 import { assertOneRowUpdated, requireRow } from '../../database/row-assertions';
 import { lockRows } from '../../database/row-locks';
@@ -16,9 +17,10 @@ const INSERT_BATCH_SIZE = 1000;
 
 const resultsColumn = sql<Result[]>`(
   select coalesce(json_agg(result), '[]') from (
-    select id, round_id, checkpoint_id, checkpoint_name, equipment_id, risk_point_id, parameter_id, unit, min, max,
-      value, skip_reason, abnormal, drifting, scanned, photo_urls, note, user_id,
-      format_instant(at) as at, format_instant(received_at) as received_at
+    select id, round_id as "roundId", checkpoint_id as "checkpointId", checkpoint_name as "checkpointName",
+      equipment_id as "equipmentId", risk_point_id as "riskPointId", parameter_id as "parameterId", unit, min, max,
+      value, skip_reason as "skipReason", abnormal, drifting, scanned, photo_urls as "photoUrls", note,
+      user_id as "userId", ${jsonTimeColumns}
     from results
     where round_id = rounds.id
     order by results.at, receipt_index
@@ -52,7 +54,7 @@ export function listWorkingSetRounds(
       ? sql`true`
       : sql`(routes.area_id = any(${actor.areaIds}) or routes.id in (select route_id from route_assignees where user_id = ${actor.id}))`;
   const hasChangedRound = changedIds
-    ? sql`routes.id in (select route_id from rounds where id = any(${changedIds}))`
+    ? sql`routes.id in (select route_id from rounds where ${matchChangedIds(changedIds)})`
     : sql`true`;
   const isInWorkingSet = sql<boolean>`id = any(array(
     select recent.id from routes, lateral (
@@ -66,7 +68,8 @@ export function listWorkingSetRounds(
     ) as recent
     where ${isUserRoute} and ${hasChangedRound}
   ))`;
-  return selectRounds(transaction).where(matchChangedIds(changedIds)).where(isInWorkingSet).execute();
+  // The rounds of a route repeat its checkpoints' ids and names, so they compress better when they are adjacent.
+  return selectRounds(transaction).where(matchChangedIds(changedIds)).where(isInWorkingSet).orderBy('routeId').orderBy('dueAt').execute();
 }
 
 /** The rounds that are not cancelled and whose grace period has not ended. */

@@ -15,7 +15,8 @@ function selectRoutes(
 ): SelectQueryBuilder<Tables, 'routes', Route> {
   const checkpoints = sql<Checkpoint[]>`(
     select coalesce(json_agg(checkpoint), '[]') from (
-      select id, name, kind, unit, min, max, qr_code, equipment_id, risk_point_id, parameter_id
+      select id, name, kind, unit, min, max, qr_code as "qrCode", equipment_id as "equipmentId",
+        risk_point_id as "riskPointId", parameter_id as "parameterId"
       from route_checkpoints
       where route_id = routes.id and route_version = ${checkpointVersion ?? sql`routes.version`}
       order by checkpoint_index

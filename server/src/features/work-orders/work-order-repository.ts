@@ -10,7 +10,7 @@ import type {
 } from '@plant-safety/domain/work-orders/work-order-schema';
 import { UNFINISHED_STATES, WORK_STATES } from '@plant-safety/domain/work-orders/work-order-status';
 import { sql, type ExpressionOrFactory, type SelectQueryBuilder, type SqlBool } from 'kysely';
-import { insertLastEvent, selectHistory } from '../../database/history-repository';
+import { insertLastEvent, jsonTimeColumns, selectHistory } from '../../database/history-repository';
 import { selectPage } from '../../database/pagination';
 import { assertOneRowUpdated, requireRow } from '../../database/row-assertions';
 import { lockRows } from '../../database/row-locks';
@@ -30,7 +30,7 @@ const partsColumn = sql<Part[]>`(
 
 const entriesColumn = sql<WorkOrderEntry[]>`(
   select coalesce(json_agg(entry), '[]') from (
-    select id, user_id, labour_hours, format_instant(at) as at, format_instant(received_at) as received_at, (
+    select id, user_id as "userId", labour_hours as "labourHours", ${jsonTimeColumns}, (
       select coalesce(json_agg(json_build_object('name', name, 'qty', qty) order by part_index), '[]')
       from work_order_parts where work_order_id = work_orders.id and entry_index = work_order_entries.entry_index
     ) as parts
