@@ -8,6 +8,11 @@ const MAX_PARAMETER_COUNT = 64;
 /** "cached plan must not change result type", after the migration of a newer server process. */
 const STALE_STATEMENT_CODE = '0A000';
 
+/** Excludes transaction control, and migrations, which contain several statements. */
+function isWorthPreparing(text: string, parameterCount: number): boolean {
+  return parameterCount === 0 ? text.startsWith('select ') : parameterCount <= MAX_PARAMETER_COUNT;
+}
+
 class PreparingClient implements PostgresPoolClient {
   private readonly namesByText = new Map<string, string>();
   private isStale = false;
@@ -18,9 +23,7 @@ class PreparingClient implements PostgresPoolClient {
   query<Row>(cursor: PostgresCursor<Row>): PostgresCursor<Row>;
   query(text: unknown, parameters: readonly unknown[] = []): unknown {
     if (typeof text !== 'string') throw new Error('cursors are not supported');
-    // A text without parameters can contain several statements, which cannot be prepared.
-    const isPrepared = parameters.length > 0 && parameters.length <= MAX_PARAMETER_COUNT;
-    const name = isPrepared ? this.getStatementName(text) : undefined;
+    const name = isWorthPreparing(text, parameters.length) ? this.getStatementName(text) : undefined;
     return this.client.query({ name, text, values: [...parameters] }).catch((error: unknown) => {
       if (error instanceof DatabaseError && error.code === STALE_STATEMENT_CODE) this.isStale = true;
       throw error;

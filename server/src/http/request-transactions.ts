@@ -4,24 +4,23 @@ import type { Clock } from '@plant-safety/domain/time/instant';
 import type { FastifyRequest } from 'fastify';
 import type { IsolationLevel } from 'kysely';
 import type { Database } from '../database/tables';
-import { enterPlantScope, type AccountContext, type RequestContext } from '../database/transaction-context';
+import type { AccountContext, RequestContext, RequestScope } from '../database/transaction-context';
 import { authenticateSession, renewSession } from '../features/accounts/session-service';
 import { getBearerToken } from './bearer-token';
 import { getIdempotencyKey, runIdempotentWrite } from './idempotency';
 import type { HttpApp } from './route-types';
 
-async function enterActorPlant(accountContext: AccountContext): Promise<RequestContext> {
-  const { id, plantId } = accountContext.actor;
+function requirePlant(context: AccountContext): RequestContext {
+  const { id, plantId } = context.actor;
   if (plantId === null) throw new DomainError(403, 'no_plant', `user ${id} is not a member of a plant`);
-  const context = { ...accountContext, plantId };
-  await enterPlantScope(context);
-  return context;
+  return { ...context, plantId };
 }
 
 /** Gives route handlers their only access to the database; see `FastifyRequest` in route-types.ts. */
 export function decorateRequests(app: HttpApp, database: Database, clock: Clock): void {
   async function runTransaction<Result>(
     request: FastifyRequest,
+    scope: RequestScope,
     isolationLevel: IsolationLevel,
     callback: (context: AccountContext) => Promise<Result>,
   ): Promise<Result> {
@@ -32,7 +31,7 @@ export function decorateRequests(app: HttpApp, database: Database, clock: Clock)
       .transaction()
       .setIsolationLevel(isolationLevel)
       .execute(async (transaction) => {
-        const session = await authenticateSession(transaction, token, now);
+        const session = await authenticateSession(transaction, token, now, scope);
         return { session, result: await callback({ transaction, actor: session.user, now, commandId }) };
       });
     // Outside the transaction, where concurrent reads of one session would fail to serialize.
@@ -41,20 +40,20 @@ export function decorateRequests(app: HttpApp, database: Database, clock: Clock)
   }
 
   app.decorateRequest('runAccountRead', function (read) {
-    return runTransaction(this, 'repeatable read', read);
+    return runTransaction(this, 'account', 'repeatable read', read);
   });
 
   app.decorateRequest('runAccountWrite', function (getRecord, write) {
-    return runTransaction(this, 'read committed', (context) => runIdempotentWrite(this, context, getRecord, write));
+    return runTransaction(this, 'account', 'read committed', (context) => runIdempotentWrite(this, context, getRecord, write));
   });
 
   app.decorateRequest('runRead', function (read) {
-    return runTransaction(this, 'repeatable read', async (context) => read(await enterActorPlant(context)));
+    return runTransaction(this, 'plant', 'repeatable read', (context) => read(requirePlant(context)));
   });
 
   app.decorateRequest('runWrite', function (getRecord, write) {
-    return runTransaction(this, 'read committed', async (context) =>
-      runIdempotentWrite(this, await enterActorPlant(context), getRecord, write),
+    return runTransaction(this, 'plant', 'read committed', (context) =>
+      runIdempotentWrite(this, requirePlant(context), getRecord, write),
     );
   });
 }

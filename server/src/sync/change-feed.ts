@@ -1,23 +1,30 @@
 import { RECORD_TYPES } from '@plant-safety/domain/records/resource-paths';
 import type { ChangePage, RecordChange } from '@plant-safety/domain/sync/sync-protocol';
-import { sql } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { Tables } from '../database/tables';
 import type { RequestContext } from '../database/transaction-context';
 import { FEATURES } from '../features/feature-list';
 import type { WorkingSetQueries } from './working-set';
+
+interface FeedHead {
+  epoch: string;
+  revision: number;
+}
+
+type ChangeRow = Pick<Tables['changes'], 'recordType' | 'recordId' | 'revision'>;
 
 const MAX_DELTA_SIZE = 1000;
 
 const workingSetQueries: WorkingSetQueries = Object.assign({}, ...FEATURES.map((feature) => feature.workingSet));
 
-function getFeedHead({ transaction }: RequestContext): Promise<{ epoch: string; revision: number }> {
+function selectFeedHead({ transaction }: RequestContext): SelectQueryBuilder<Tables, 'feedEpoch', FeedHead> {
   return transaction
     .selectFrom('feedEpoch')
-    .select(['epoch', sql<number>`(select coalesce(max(revision), 0) from changes)`.as('revision')])
-    .executeTakeFirstOrThrow();
+    .select(['epoch', sql<number>`(select coalesce(max(revision), 0) from changes)`.as('revision')]);
 }
 
 export async function readSnapshot(context: RequestContext): Promise<ChangePage> {
-  const { epoch, revision } = await getFeedHead(context);
+  const { epoch, revision } = await selectFeedHead(context).executeTakeFirstOrThrow();
   const changes: RecordChange[] = [];
   for (const recordType of RECORD_TYPES) {
     const records = (await workingSetQueries[recordType]?.(context, null)) ?? [];
@@ -27,15 +34,16 @@ export async function readSnapshot(context: RequestContext): Promise<ChangePage>
 }
 
 export async function readDelta(context: RequestContext, cursor: number): Promise<ChangePage> {
-  const head = await getFeedHead(context);
-  const rows = await context.transaction
-    .selectFrom('changes')
-    .select(['recordType', 'recordId', 'revision'])
-    .where('revision', '>', cursor)
-    .where((where) => where('userId', 'is', null).or('userId', '=', context.actor.id))
-    .orderBy('revision')
-    .limit(MAX_DELTA_SIZE)
-    .execute();
+  const changeRows = sql<ChangeRow[]>`(
+    select coalesce(json_agg(change), '[]') from (
+      select record_type as "recordType", record_id as "recordId", revision
+      from changes
+      where revision > ${cursor} and (user_id is null or user_id = ${context.actor.id})
+      order by revision
+      limit ${sql.lit(MAX_DELTA_SIZE)}
+    ) as change
+  )`;
+  const { rows, ...head } = await selectFeedHead(context).select(changeRows.as('rows')).executeTakeFirstOrThrow();
 
   const changes: RecordChange[] = [];
   for (const recordType of new Set(rows.map((row) => row.recordType))) {

@@ -1,7 +1,9 @@
 import type { PushToken } from '@plant-safety/domain/accounts/account-schema';
 import type { Instant } from '@plant-safety/domain/time/instant';
 import type { User } from '@plant-safety/domain/users/user-schema';
+import { sql } from 'kysely';
 import type { Database, Transaction } from '../../database/tables';
+import { buildScopeExpression, type RequestScope } from '../../database/transaction-context';
 import { selectUsers } from '../users/user-repository';
 
 export interface StoredSession {
@@ -10,14 +12,22 @@ export interface StoredSession {
   user: User;
 }
 
-export async function findSession(transaction: Transaction, tokenHash: string): Promise<StoredSession | undefined> {
+const plantScopeColumn = buildScopeExpression({
+  plantId: sql`users.plant_id::text`,
+  userId: sql`users.id::text`,
+  roles: sql`array_to_string(users.roles, ',')`,
+}).as('plantScope');
+
+/** One statement does both, which saves a round trip in every request. */
+export async function findSessionAndEnterScope(transaction: Transaction, tokenHash: string, scope: RequestScope): Promise<StoredSession | undefined> {
   const row = await selectUsers(transaction)
     .innerJoin('sessions', 'sessions.userId', 'users.id')
     .select('lastUsedAt')
+    .$if(scope === 'plant', (query) => query.select(plantScopeColumn))
     .where('tokenHash', '=', tokenHash)
     .executeTakeFirst();
   if (!row) return undefined;
-  const { lastUsedAt, ...user } = row;
+  const { lastUsedAt, plantScope, ...user } = row;
   return { tokenHash, lastUsedAt, user };
 }
 

@@ -4,13 +4,13 @@ import { UnauthorizedError } from '@plant-safety/domain/errors/domain-errors';
 import { addDuration, DAY_MS, getDurationMs, MINUTE_MS, type Instant } from '@plant-safety/domain/time/instant';
 import type { User } from '@plant-safety/domain/users/user-schema';
 import type { Database, Transaction } from '../../database/tables';
-import type { AccountContext } from '../../database/transaction-context';
+import type { AccountContext, RequestScope } from '../../database/transaction-context';
 import { deleteExpiredAttempts } from './attempt-throttle';
 import {
   clearPushToken,
   deleteSession,
   deleteSessionsUnusedSince,
-  findSession,
+  findSessionAndEnterScope,
   insertSession,
   updateLastUse,
   updatePushToken,
@@ -35,8 +35,9 @@ export async function authenticateSession(
   transaction: Transaction,
   token: string,
   now: Instant,
+  scope: RequestScope,
 ): Promise<StoredSession> {
-  const session = await findSession(transaction, hashToken(token));
+  const session = await findSessionAndEnterScope(transaction, hashToken(token), scope);
   if (!session?.user.active || getDurationMs(session.lastUsedAt, now) > IDLE_TIMEOUT_MS) {
     throw new UnauthorizedError('no_session', 'session token is unknown, expired or revoked');
   }
