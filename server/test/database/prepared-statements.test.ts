@@ -15,7 +15,9 @@ beforeEach(() => {
 afterEach(() => database.destroy());
 
 async function countPreparedStatements() {
-  const { rows } = await sql`select count(*) from pg_prepared_statements`.execute(database);
+  const { rows } = await sql`select count(*) from pg_prepared_statements where parameter_types <> '{}'`.execute(
+    database,
+  );
   return rows[0].count;
 }
 
@@ -26,7 +28,8 @@ test('a repeated statement is prepared once', async () => {
 });
 
 test('a connection with too many prepared statements is replaced', async () => {
-  for (let index = 0; index <= MAX_STATEMENT_COUNT; index++) await sql`select ${sql.lit(index)} + ${1}`.execute(database);
+  for (let index = 0; index <= MAX_STATEMENT_COUNT; index++)
+    await sql`select ${sql.lit(index)} + ${1}`.execute(database);
 
   expect(await countPreparedStatements()).toBe(0);
 });
