@@ -17,7 +17,7 @@ function formatByteCount(byteCount: number): string {
 
 /** A wrong encoding can decode to wrong text, so the choice remains once the user has made one. */
 function hasEncodingChoice(state: ImportState): boolean {
-  if (state.step === 'checkFailed' && state.failure.refusalCode === 'undecodable_text') return true;
+  if (state.step === 'checkFailed' && state.failure.clientErrorCode === 'undecodable_text') return true;
   return state.file.encoding !== 'utf-8' && (state.step === 'checked' || state.step === 'checkFailed');
 }
 

@@ -28,9 +28,9 @@ function listActions({ kind, flow }: ImportFooterProps, t: Translate): ButtonPro
     case 'saving':
       return [];
     case 'checkFailed': {
-      const { refusalCode } = state.failure;
-      if (refusalCode === null) return [{ label: t('common.retry'), onPress: () => flow.checkFile(file) }];
-      if (refusalCode !== 'undecodable_text' || file.encoding !== 'utf-8') return [pickAction];
+      const { clientErrorCode } = state.failure;
+      if (clientErrorCode === null) return [{ label: t('common.retry'), onPress: () => flow.checkFile(file) }];
+      if (clientErrorCode !== 'undecodable_text' || file.encoding !== 'utf-8') return [pickAction];
       return [
         { label: t('imports.readAsChinese'), onPress: () => flow.checkFile({ ...file, encoding: 'gb18030' }) },
         pickAction,

@@ -36,7 +36,7 @@ interface ImportFailureNoticeProps {
 
 export function ImportFailureNotice({ step, failure }: ImportFailureNoticeProps): ReactElement {
   const t = useTranslate();
-  const isOutcomeUnknown = step === 'saveFailed' && failure.refusalCode === null;
+  const isOutcomeUnknown = step === 'saveFailed' && failure.clientErrorCode === null;
   return (
     <Column role="alert">
       {isOutcomeUnknown ? (

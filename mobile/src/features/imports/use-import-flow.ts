@@ -30,8 +30,8 @@ export interface ImportFile {
 
 export interface ImportFailure {
   text: string;
-  /** Null unless the request is known to have changed nothing. */
-  refusalCode: string | null;
+  /** The code of a 4xx error. Null when the outcome of the request is unknown. */
+  clientErrorCode: string | null;
 }
 
 export type ImportState = { file: ImportFile } & (
@@ -71,8 +71,8 @@ export function useImportFlow(kind: ImportKind): ImportFlow {
   }
 
   function describeFailure(error: unknown): ImportFailure {
-    const isRefusal = error instanceof DomainError && error.status >= 400 && error.status < 500;
-    return { text: getErrorText(error), refusalCode: isRefusal ? error.code : null };
+    const isClientError = error instanceof DomainError && error.status >= 400 && error.status < 500;
+    return { text: getErrorText(error), clientErrorCode: isClientError ? error.code : null };
   }
 
   /** Ignores the response for a file that the user has since removed. */
@@ -93,7 +93,7 @@ export function useImportFlow(kind: ImportKind): ImportFlow {
     setState({ step: 'saving', file });
     try {
       const result = await sendFile(file, false);
-      await engine.synchronize();
+      void engine.synchronize();
       // A record that changed after the preview can make a row invalid.
       completeStep({ step: result.errorCount === 0 ? 'saved' : 'checked', file, result });
     } catch (error) {
