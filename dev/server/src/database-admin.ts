@@ -48,8 +48,14 @@ export async function createDatabase(databaseName: string, templateName = 'templ
   return getDatabaseUrl(databaseName);
 }
 
+export async function renameDatabase(databaseName: string, newName: string): Promise<void> {
+  await queryCluster(`alter database ${escapeIdentifier(databaseName)} rename to ${escapeIdentifier(newName)}`);
+}
+
+export async function dropDatabase(databaseName: string): Promise<void> {
+  await queryCluster(`drop database if exists ${escapeIdentifier(databaseName)} with (force)`);
+}
+
 export async function dropDatabases(prefix: string): Promise<void> {
-  for (const databaseName of await listDatabaseNames(prefix)) {
-    await queryCluster(`drop database if exists ${escapeIdentifier(databaseName)} with (force)`);
-  }
+  for (const databaseName of await listDatabaseNames(prefix)) await dropDatabase(databaseName);
 }

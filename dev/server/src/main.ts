@@ -14,7 +14,7 @@ function printInstructions(): void {
   );
   console.log(`
 API              http://localhost:${PORT}
-Browser preview  http://localhost:8082
+Browser preview  http://localhost:8082 (the first load builds the app and can take a few minutes)
 Metro for phones http://localhost:8081
 
 Demo accounts, password ${DEMO_PASSWORD} (all people and data are fictional):
