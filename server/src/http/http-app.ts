@@ -92,7 +92,7 @@ export async function createHttpApp(
   await registerPlugins?.(app);
   await app.register(helmet);
   await app.register(compress, {
-    encodings: ['gzip'],
+    encodings: ['br', 'gzip'],
     threshold: MIN_COMPRESSED_BYTE_COUNT,
     globalDecompression: false,
   });
