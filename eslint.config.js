@@ -54,7 +54,10 @@ module.exports = defineConfig(
     files: SOURCE_FILES,
     plugins: { 'import-x': importPlugin },
     languageOptions: {
-      parserOptions: { project: ['tsconfig.server.json', 'tsconfig.mobile.json'], tsconfigRootDir: __dirname },
+      parserOptions: {
+        project: ['tsconfig.server.json', 'tsconfig.mobile.json', 'bench/tsconfig.phone.json'],
+        tsconfigRootDir: __dirname,
+      },
     },
     settings: {
       'import-x/extensions': ['.ts', '.tsx'],

@@ -1,6 +1,6 @@
-import type { FetchFunction } from '../services/app-services';
+import type { FetchFunction, FetchResponse } from '../services/app-services';
 
-async function readCompleteBody({ body, headers }: Pick<Response, 'body' | 'headers'>): Promise<ArrayBuffer> {
+async function readCompleteBody({ body, headers }: FetchResponse): Promise<ArrayBuffer> {
   if (!body) return new ArrayBuffer(0);
   const reader = body.getReader();
   const chunks: Uint8Array[] = [];
@@ -8,7 +8,7 @@ async function readCompleteBody({ body, headers }: Pick<Response, 'body' | 'head
 
   const byteCount = chunks.reduce((sum, chunk) => sum + chunk.length, 0);
   // The stream ends without an error when the connection fails before the first read.
-  const expectedByteCount = headers.has('content-encoding') ? 0 : Number(headers.get('content-length'));
+  const expectedByteCount = headers.get('content-encoding') ? 0 : Number(headers.get('content-length'));
   if (byteCount < expectedByteCount) throw new Error(`body has ${byteCount} of ${expectedByteCount} bytes`);
 
   const content = new Uint8Array(byteCount);

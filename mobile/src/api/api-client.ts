@@ -5,7 +5,7 @@ import {
 } from '@plant-safety/domain/sync/sync-protocol';
 import type { Instant } from '@plant-safety/domain/time/instant';
 import { createParser } from 'eventsource-parser';
-import type { FetchFunction } from '../services/app-services';
+import type { FetchFunction, FetchResponse } from '../services/app-services';
 import { ApiError, NetworkError } from './api-errors';
 
 export type WriteMethod = 'POST' | 'PUT' | 'PATCH';
@@ -44,8 +44,6 @@ export interface ApiClientOptions {
   observeRequest?(): RequestObserver;
   onNetworkError?(): void;
 }
-
-type FetchResponse = Awaited<ReturnType<FetchFunction>>;
 
 const REQUEST_TIMEOUT_MS = 15_000;
 export const TRANSFER_TIMEOUT_MS = 180_000;

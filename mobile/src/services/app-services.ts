@@ -5,10 +5,14 @@ import type { Language } from '@plant-safety/domain/users/user-schema';
 import type { ComponentType, PropsWithChildren, Ref } from 'react';
 import type { ScrollViewProps, ViewProps } from 'react-native';
 
+export type FetchResponse = Pick<Response, 'status' | 'ok' | 'body' | 'text' | 'arrayBuffer'> & {
+  headers: Pick<Headers, 'get'>;
+};
+
 export type FetchFunction = (
   url: string,
   init: { method: string; headers: Record<string, string>; body?: string | FormData; signal: AbortSignal },
-) => Promise<Pick<Response, 'status' | 'ok' | 'headers' | 'body' | 'text' | 'arrayBuffer'>>;
+) => Promise<FetchResponse>;
 
 export interface SecureStore {
   getItem(key: string): Promise<string | null>;

@@ -34,7 +34,7 @@ export async function loadAccountStore({
   secureStore,
   defaultServerUrl,
   deviceLanguage,
-}: AppServices): Promise<AccountStore> {
+}: Pick<AppServices, 'secureStore' | 'defaultServerUrl' | 'deviceLanguage'>): Promise<AccountStore> {
   const storedAccount: Partial<StoredAccount> = JSON.parse((await secureStore.getItem(ACCOUNT_STORAGE_KEY)) ?? '{}');
   return createStore<AccountState>((set, get) => ({
     serverUrl: defaultServerUrl,

@@ -1,6 +1,5 @@
 import type { Instant } from '@plant-safety/domain/time/instant';
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 import { useSession } from './use-session';
 
 const DEFAULT_INTERVAL_MS = 30_000;
@@ -13,13 +12,12 @@ export function useNow(intervalMs = DEFAULT_INTERVAL_MS): Instant {
   useEffect(() => {
     const refreshTime = (): void => setNow(clock.getTime());
     const timer = setInterval(refreshTime, intervalMs);
-    const appStateSubscription = AppState.addEventListener('change', refreshTime);
     const unsubscribe = store.subscribe((state, previousState) => {
-      if (state.syncState?.clockOffsetMs !== previousState.syncState?.clockOffsetMs) refreshTime();
+      const isCorrected = state.syncState?.clockOffsetMs !== previousState.syncState?.clockOffsetMs;
+      if (isCorrected || state.foregroundedAt !== previousState.foregroundedAt) refreshTime();
     });
     return () => {
       clearInterval(timer);
-      appStateSubscription.remove();
       unsubscribe();
     };
   }, [clock, store, intervalMs]);

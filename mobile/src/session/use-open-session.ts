@@ -10,11 +10,13 @@ interface OpenSessionResult {
   hasFailed?: boolean;
 }
 
-function startSyncTriggers(services: AppServices, { engine, store, queryClient }: PlantSession): () => void {
+function startSyncTriggers(services: AppServices, { engine, store, clock, queryClient }: PlantSession): () => void {
   engine.reconnect();
   const unsubscribeFromNetwork = services.subscribeToNetworkChanges(() => engine.reconnect());
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
-    if (appState === 'active') engine.reconnect();
+    if (appState !== 'active') return;
+    store.setState({ foregroundedAt: clock.getTime() });
+    engine.reconnect();
   });
   const unsubscribeFromStore = store.subscribe((state, previousState) => {
     if (state.isOnline && !previousState.isOnline) void queryClient.invalidateQueries();

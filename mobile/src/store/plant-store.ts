@@ -43,6 +43,8 @@ export interface PlantState {
   syncState: SyncState | null;
   /** True when our server answered the last request. */
   isOnline: boolean;
+  /** The app's last return from the background, where timers do not run. */
+  foregroundedAt?: Instant;
   firstDownloadStep: 'downloading' | 'storing' | 'failed';
 }
 

@@ -1,5 +1,5 @@
 import type { RecordsByType } from '@plant-safety/domain/records/record-types';
-import { normalizeSearchText } from '@plant-safety/domain/search/search-text';
+import { containsAllTerms, listSearchTerms, normalizeSearchText } from '@plant-safety/domain/search/search-text';
 import { compareNewestFirst } from '@plant-safety/domain/time/instant';
 import type { RecordTable } from '../../store/record-tables';
 
@@ -79,16 +79,16 @@ export function buildSearchIndex<Type extends SearchType>(
     });
 }
 
-/** The records that contain `query`. A record whose tag or number equals it comes first. */
+/** The records that contain each word of `query`. A record whose tag or number equals it comes first. */
 export function searchRecords<Item>(index: SearchEntry<Item>[], query: string): Item[] {
-  const normalizedQuery = normalizeSearchText(query);
-  if (normalizedQuery === '') return [];
-  const exactPrefix = `${normalizedQuery}|`;
+  const terms = listSearchTerms(query);
+  if (terms.length === 0) return [];
+  const exactPrefix = `${terms.join('')}|`;
   const exactMatches: Item[] = [];
   const otherMatches: Item[] = [];
   for (const { record, text } of index) {
     if (text.startsWith(exactPrefix)) exactMatches.push(record);
-    else if (text.includes(normalizedQuery)) otherMatches.push(record);
+    else if (containsAllTerms(text, terms)) otherMatches.push(record);
   }
   return exactMatches.concat(otherMatches);
 }

@@ -1,11 +1,11 @@
 import type { RecordsByType } from '@plant-safety/domain/records/record-types';
 import { RESOURCE_PATHS, type RecordType } from '@plant-safety/domain/records/resource-paths';
-import { normalizeSearchText } from '@plant-safety/domain/search/search-text';
 import type { Instant } from '@plant-safety/domain/time/instant';
 import { addDays, toInstant } from '@plant-safety/domain/time/plant-time';
 import type { QueryParameters } from '../../api/api-client';
 import { useOnlineList, type OnlineList } from '../../session/use-online-query';
 import { usePlant, useRecordTable } from '../../session/use-records';
+import { filterBySearch } from '../search-filter';
 import { useDebouncedValue } from '../use-debounced-value';
 import type { ListFilters } from './list-filter-sheet';
 
@@ -55,18 +55,16 @@ export function useRecordList<Type extends RecordType>(
     Boolean(view?.historyQuery),
   );
 
-  const normalizedSearch = normalizeSearchText(search);
   const startAt = filters.from && toInstant({ date: filters.from, time: '00:00' }, timeZone);
   const endAt = filters.to && toInstant({ date: addDays(filters.to, 1), time: '00:00' }, timeZone);
 
   function matchesFilters(record: RecordsByType[Type]): boolean {
     if (filters.areaId && getAreaId && getAreaId(record) !== filters.areaId) return false;
     if (startAt && getTime && getTime(record) < startAt) return false;
-    if (endAt && getTime && getTime(record) >= endAt) return false;
-    return normalizedSearch === '' || normalizeSearchText(getSearchTexts(record).join('|')).includes(normalizedSearch);
+    return !endAt || !getTime || getTime(record) < endAt;
   }
 
-  const storedMatches = [...table.values()].filter(matchesFilters);
+  const storedMatches = filterBySearch([...table.values()].filter(matchesFilters), search, getSearchTexts);
   const olderRecords = history.items.filter((record) => !table.has(record.id));
   const records = [...storedMatches.filter((record) => view?.matches(record)), ...olderRecords].sort(
     view?.compareRecords ?? compareRecords,

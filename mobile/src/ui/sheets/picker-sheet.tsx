@@ -1,12 +1,12 @@
-import { normalizeSearchText } from '@plant-safety/domain/search/search-text';
 import Inbox from 'lucide-react-native/icons/inbox';
-import { Fragment, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslate } from '../../session/use-account';
 import { ListCard } from '../card';
 import { CardList } from '../card-list';
 import { Column } from '../layout';
 import { CheckRow } from '../list-row';
 import { SearchField } from '../search-field';
+import { filterBySearch } from '../search-filter';
 import { EmptyState } from '../states/empty-state';
 import { NoMatchState } from '../states/error-state';
 import { spacing } from '../theme';
@@ -51,10 +51,6 @@ export function PickerSheet<Value>({
 }: PickerSheetProps<Value>): ReactElement {
   const t = useTranslate();
   const [query, setQuery] = useState('');
-  const searchTexts = useMemo(
-    () => options.map(({ label, description = '' }) => normalizeSearchText(`${label}|${description}`)),
-    [options],
-  );
 
   function renderOption({ value, label, description, leading }: PickerOption<Value>): ReactElement {
     return (
@@ -86,14 +82,13 @@ export function PickerSheet<Value>({
     );
   }
 
-  const normalizedQuery = normalizeSearchText(query);
   return (
     <Sheet title={title} footer={footer} isScrollable={false} onClose={onClose}>
       <Column style={{ paddingHorizontal: spacing.lg, paddingBottom: spacing.md }}>
         <SearchField placeholder={t('common.search')} value={query} onChange={setQuery} />
       </Column>
       <CardList
-        items={options.filter((_, index) => searchTexts[index]?.includes(normalizedQuery))}
+        items={filterBySearch(options, query, ({ label, description }) => [label, description])}
         getKey={(option) => String(option.value)}
         renderRow={renderOption}
         emptyState={<NoMatchState />}
