@@ -1,4 +1,11 @@
-import type { PostgresCursor, PostgresPool, PostgresPoolClient, PostgresQueryResult } from 'kysely';
+import {
+  sql,
+  type PostgresCursor,
+  type PostgresPool,
+  type PostgresPoolClient,
+  type PostgresQueryResult,
+  type RawBuilder,
+} from 'kysely';
 import { DatabaseError, type Pool, type PoolClient } from 'pg';
 
 /** Bounds the memory of a database session, because lists of values make the number of distinct statements unbounded. */
@@ -7,6 +14,14 @@ export const MAX_STATEMENT_COUNT = 300;
 const MAX_PARAMETER_COUNT = 64;
 /** "cached plan must not change result type", after the migration of a newer server process. */
 const STALE_STATEMENT_CODE = '0A000';
+
+/**
+ * A parameter whose value the planner cannot read. PostgreSQL plans a prepared statement for each execution while a
+ * known value, such as a recent cursor, gives a lower cost estimate, even when the plan is the same.
+ */
+export function bindOpaqueValue(value: unknown, type: 'bigint' | 'timestamptz' | 'uuid[]'): RawBuilder<unknown> {
+  return sql`(select ${value}::${sql.raw(type)})`;
+}
 
 /** Excludes transaction control, and migrations, which contain several statements. */
 function isWorthPreparing(text: string, parameterCount: number): boolean {

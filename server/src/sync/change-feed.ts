@@ -1,6 +1,7 @@
 import { RECORD_TYPES } from '@plant-safety/domain/records/resource-paths';
 import type { ChangePage, RecordChange } from '@plant-safety/domain/sync/sync-protocol';
 import { sql, type SelectQueryBuilder } from 'kysely';
+import { bindOpaqueValue } from '../database/prepared-statements';
 import type { Tables } from '../database/tables';
 import type { RequestContext } from '../database/transaction-context';
 import { FEATURES } from '../features/feature-list';
@@ -38,7 +39,7 @@ export async function readDelta(context: RequestContext, cursor: number): Promis
     select coalesce(json_agg(change), '[]') from (
       select record_type as "recordType", record_id as "recordId", revision
       from changes
-      where revision > ${cursor} and (user_id is null or user_id = ${context.actor.id})
+      where revision > ${bindOpaqueValue(cursor, 'bigint')} and (user_id is null or user_id = ${context.actor.id})
       order by revision
       limit ${sql.lit(MAX_DELTA_SIZE)}
     ) as change

@@ -2,6 +2,7 @@ import type { RecordsByType } from '@plant-safety/domain/records/record-types';
 import type { RecordType } from '@plant-safety/domain/records/resource-paths';
 import { addDuration, DAY_MS, type Instant } from '@plant-safety/domain/time/instant';
 import { sql, type RawBuilder } from 'kysely';
+import { bindOpaqueValue } from '../database/prepared-statements';
 import type { RequestContext } from '../database/transaction-context';
 
 /** The changed ids of a delta, or null for a snapshot. */
@@ -19,7 +20,6 @@ export function getRetentionStart(now: Instant): Instant {
   return addDuration(now, -RETENTION_MS);
 }
 
-/** The subquery hides the length of the list from the planner, which otherwise plans the statement for each pull. */
 export function matchChangedIds(changedIds: ChangedIds): RawBuilder<boolean> {
-  return changedIds === null ? sql`true` : sql`id = any(array(select unnest(${changedIds}::uuid[])))`;
+  return changedIds === null ? sql`true` : sql`id = any(${bindOpaqueValue(changedIds, 'uuid[]')}::uuid[])`;
 }

@@ -5,6 +5,7 @@ import { addDuration, DAY_MS, type Instant } from '@plant-safety/domain/time/ins
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { jsonTimeColumns } from '../../database/history-repository';
 import { selectPage } from '../../database/pagination';
+import { bindOpaqueValue } from '../../database/prepared-statements';
 import { assertOneRowUpdated, requireRow } from '../../database/row-assertions';
 import { lockRows } from '../../database/row-locks';
 import type { Tables, Transaction } from '../../database/tables';
@@ -49,18 +50,21 @@ export function listWorkingSetRounds(
   { transaction, actor, now }: RequestContext,
   changedIds: ChangedIds,
 ): Promise<Round[]> {
+  const areaIds = bindOpaqueValue(actor.areaIds, 'uuid[]');
   const isUserRoute =
     actor.areaIds.length === 0
       ? sql`true`
-      : sql`(routes.area_id = any(${actor.areaIds}) or routes.id in (select route_id from route_assignees where user_id = ${actor.id}))`;
+      : sql`(routes.area_id = any(${areaIds}::uuid[]) or routes.id in (select route_id from route_assignees where user_id = ${actor.id}))`;
   const hasChangedRound = changedIds
     ? sql`routes.id in (select route_id from rounds where ${matchChangedIds(changedIds)})`
     : sql`true`;
+  const retentionStart = bindOpaqueValue(getRetentionStart(now), 'timestamptz');
+  const previousDay = bindOpaqueValue(addDuration(now, -DAY_MS), 'timestamptz');
   const isInWorkingSet = sql<boolean>`id = any(array(
     select recent.id from routes, lateral (
       select id from rounds
-      where route_id = routes.id and due_at >= ${getRetentionStart(now)}
-        and (due_at >= ${addDuration(now, -DAY_MS)} or state in ('pending', 'in_progress', 'overdue'))
+      where route_id = routes.id and due_at >= ${retentionStart}
+        and (due_at >= ${previousDay} or state in ('pending', 'in_progress', 'overdue'))
       union all (
         select id from rounds where route_id = routes.id and completed_at is not null
         order by completed_at desc limit ${sql.lit(DRIFT_READING_COUNT - 1)}
@@ -69,7 +73,12 @@ export function listWorkingSetRounds(
     where ${isUserRoute} and ${hasChangedRound}
   ))`;
   // The rounds of a route repeat its checkpoints' ids and names, so they compress better when they are adjacent.
-  return selectRounds(transaction).where(matchChangedIds(changedIds)).where(isInWorkingSet).orderBy('routeId').orderBy('dueAt').execute();
+  return selectRounds(transaction)
+    .where(matchChangedIds(changedIds))
+    .where(isInWorkingSet)
+    .orderBy('routeId')
+    .orderBy('dueAt')
+    .execute();
 }
 
 /** The rounds that are not cancelled and whose grace period has not ended. */
