@@ -38,3 +38,18 @@ test('recording a renewal supersedes an expired certificate', async () => {
   expect(await screen.findByText('Valid until 11 Jan 2030')).toBeVisible();
   expect(screen.queryByText('Blocks permit work')).toBeNull();
 });
+
+test("the list's date filter applies to the expiry date", async () => {
+  const plant = await server.createPlant();
+  await createCertificate(plant, { kind: 'electrical', expiresOn: '2030-05-01' });
+  await createCertificate(plant, { kind: 'first_aid', expiresOn: '2030-05-02' });
+  await launchApp(server, { user: plant.admin, url: '/certificates' });
+
+  await pressControl('Filters');
+  await pressControl(/^To:/);
+  await enterText('Simulated picker', '2030-05-01');
+  await pressControl('Done');
+
+  expect(await screen.findByText('All 1')).toBeOnTheScreen();
+  expect(screen.getByText('Electrician')).toBeOnTheScreen();
+});

@@ -110,6 +110,7 @@ describe('a draft', () => {
 
     expect(await screen.findByDisplayValue('Acid on the floor')).toBeVisible();
     expect(screen.getByLabelText('Photo 1 of 1')).toBeVisible();
+    expect(screen.getByText('Draft restored')).toBeVisible();
   });
 
   test('is deleted with its photo when the user discards it', async () => {

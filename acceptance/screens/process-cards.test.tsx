@@ -7,7 +7,7 @@ import {
 import { recordResult } from '@plant-safety/server/test/features/rounds/round-fixtures';
 import { screen } from '@testing-library/react-native';
 import { enterText, pressControl, scanCode, waitForAbsence } from '../support/app-actions';
-import { launchApp, setUpServer } from '../support/app-launcher';
+import { killApp, launchApp, setUpServer } from '../support/app-launcher';
 import { typeReading } from '../support/round-actions';
 
 const server = setUpServer();
@@ -80,4 +80,22 @@ test('the editor does not overwrite a revision that was issued while it was open
   await pressControl('Issue revision');
 
   expect(await screen.findByText(/Someone else has just edited this/)).toBeOnTheScreen();
+});
+
+test('a stale draft can be replaced with the latest revision', async () => {
+  const card = await createProcessCard(plant);
+  const url = `/process-cards/${card.id}/edit`;
+  const phone = await launchApp(server, { user: plant.admin, url });
+  await enterText('Reason for the revision', 'Annual review');
+  killApp();
+  await reviseFirstParameter(plant, card, { max: 90 });
+  await launchApp(server, { phone, url });
+
+  await pressControl(/This draft can't be saved/);
+  await pressControl('Discard');
+  await screen.findByText(/60 to 90/);
+  await enterText('Reason for the revision', 'Annual review');
+  await pressControl('Issue revision');
+
+  expect(await screen.findByText('Revision 3 issued')).toBeOnTheScreen();
 });

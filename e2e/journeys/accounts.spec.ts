@@ -50,6 +50,7 @@ test('a new user creates a plant and its first area', async ({ openPhone, t }) =
   await phone.enterText(t('areas.name'), 'Tank farm');
   await phone.tapControl(t('common.save'));
   await expect(phone.getText(t('areas.equipmentCount', { count: 0 }))).toBeVisible();
+  await phone.captureScreen('area-list');
 });
 
 test('a user signs out from the Me tab', async ({ openPhone, t }) => {

@@ -11,18 +11,16 @@ test('a rejected item shows its content and reason until it is discarded', async
   const plant = await server.createPlant();
   const workOrderPath = `/work-orders/${(await createStartedWorkOrder(plant)).id}`;
   const phone = await openPhone(plant.worker, workOrderPath);
-  const labourText = t('time.hours', { hours: 2 });
   await phone.setDeviceSettings({ isAirplaneMode: true });
   await phone.tapControl(t('workOrders.work.complete'));
-  await phone.tapControl(labourText);
-  await phone.tapControl(t('workOrders.log.enterPart'));
-  await phone.enterText(t('workOrders.log.partName'), 'Gasket DN50');
+  await phone.tapControl(t('time.hours', { hours: 2 }));
+  await phone.enterText(t('workOrders.work.note'), 'Gasket replaced');
   await phone.tapControl(t('workOrders.work.submit'));
   await plant.admin.post(`${workOrderPath}/cancel`, { note: 'Duplicate' });
   await phone.setDeviceSettings({ isAirplaneMode: false });
 
   await phone.tapControl(t('outbox.banner.rejected', { count: 1 }));
-  await expect(phone.getText(`${labourText} · Gasket DN50 × 1`)).toBeVisible();
+  await expect(phone.getText('Gasket replaced')).toBeVisible();
   await expect(phone.getText(translateError('invalid_state'))).toBeVisible();
   await phone.captureScreen('outbox-rejected');
 

@@ -40,6 +40,7 @@ test('a PDF that is opened offline downloads after reconnecting', async ({ openP
 
   await phone.setDeviceSettings({ isAirplaneMode: false });
   await expect(phone.page.getByLabel('PDF', { exact: true })).toBeAttached();
+  await phone.captureScreen('training-material');
   await phone.tapControl(t('common.back'));
   await expect(phone.getText(t('training.material.stored'))).toBeVisible();
   await phone.captureScreen('training-course-pdf');

@@ -6,7 +6,7 @@ export const accountMessages = {
   fullName: ['Full name', '姓名'],
   passwordHint: ['At least {{limit}} characters', '至少 {{limit}} 个字符'],
   signIn: {
-    title: ['Sign in to Plant Safety', '登录工厂安全'],
+    title: ['Sign in to Plant Safety', '登录“工厂安全”'],
     text: ['Rounds, permits, hazards and repairs.', '巡检、作业票、隐患与维修。'],
     submit: ['Sign in', '登录'],
     forgotPassword: ['Forgot password?', '忘记密码？'],
@@ -85,7 +85,7 @@ export const accountErrors: ErrorMessages = {
     '此服务器未配置邮件，请向工厂管理员获取验证码或邀请码。',
   ],
   no_session: ['Your session has ended. Sign in again.', '登录已失效，请重新登录。'],
-  server_unreachable: ['No Plant Safety server answers at this address.', '无法在该地址连接到工厂安全服务器。'],
+  server_unreachable: ['No Plant Safety server answers at this address.', '无法连接该地址的服务器，请检查后重试。'],
   sign_in_unreachable: ["Can't reach sign-in, try again", '无法连接登录服务，请重试'],
   too_many_attempts: ['Too many attempts. Try again in 15 minutes.', '尝试次数过多，请 15 分钟后再试。'],
 };

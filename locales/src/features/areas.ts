@@ -7,7 +7,7 @@ export const areaMessages = {
   name: ['Area name', '区域名称'],
   add: ['Add area', '添加区域'],
   edit: ['Edit area', '编辑区域'],
-  archive: ['Archive area', '归档区域'],
+  archive: ['Archive {{name}}', '归档“{{name}}”'],
   archiveText: ['It can no longer be chosen. Past records keep its name.', '归档后不可再选择，历史记录中保留其名称。'],
   searchPlaceholder: ['Search areas', '搜索区域'],
   emptyText: [

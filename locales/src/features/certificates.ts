@@ -22,6 +22,7 @@ export const certificateMessages = {
   superseded: ['Renewed', '已换证'],
   list: {
     renewal: ['To renew', '待换证'],
+    expiry: ['Expiry date', '到期日期'],
     past: ['Past', '历史'],
     searchPlaceholder: ['Search name, kind or number', '搜索姓名、类别或编号'],
     emptyText: ['Show your certificates to the safety officer, who records them here.', '请将证书交给安全员登记。'],

@@ -14,6 +14,7 @@ export const commonMessages = {
   discard: ['Discard', '放弃'],
   done: ['Done', '完成'],
   edit: ['Edit', '编辑'],
+  emptyView: ['There is nothing under “{{view}}” right now.', '“{{view}}”中目前没有记录。'],
   hidePassword: ['Hide password', '隐藏密码'],
   historyUnavailable: ['Older records need a connection. Tap to try again.', '查看更早的记录需要联网，点击重试。'],
   listSeparator: [', ', '、'],
@@ -34,7 +35,7 @@ export const commonMessages = {
   save: ['Save', '保存'],
   saved: ['Saved', '已保存'],
   search: ['Search', '搜索'],
-  seeAll: ['See all', '全部'],
+  seeAll: ['See all', '查看全部'],
   showMore: ['Show more', '加载更多'],
   showPassword: ['Show password', '显示密码'],
   submit: ['Submit', '提交'],
@@ -43,6 +44,16 @@ export const commonMessages = {
   crash: {
     title: ['Something went wrong', '应用出错了'],
     text: ['Everything you saved is still on this phone.', '您已保存的内容仍在本机上。'],
+  },
+  draft: {
+    restored: { title: ['Draft restored', '已恢复上次的草稿'], text: ['Tap to start over.', '点击可重新填写。'] },
+    stale: {
+      title: ["This draft can't be saved", '此草稿已无法保存'],
+      text: [
+        'The record has been edited since. Tap to start from its latest version.',
+        '该记录已被修改，点击可从最新内容重新编辑。',
+      ],
+    },
   },
   filters: {
     title: ['Filters', '筛选'],
@@ -126,7 +137,9 @@ export const cameraMessages = {
       '拍照和扫码需要相机权限。不使用相机也可以继续操作。',
     ],
   },
+  nextPhoto: ['Next photo', '下一张'],
   photoIndex: ['Photo {{index}} of {{total}}', '第 {{index}} 张，共 {{total}} 张'],
+  previousPhoto: ['Previous photo', '上一张'],
   removePhoto: ['Remove photo', '删除照片'],
   takePhoto: ['Take photo', '拍摄'],
   torchOff: ['Turn torch off', '关闭手电筒'],
@@ -145,7 +158,6 @@ export const commonErrors: ErrorMessages = {
   needs_connection: ['This needs a connection. Try again when you have signal.', '此操作需要联网，请在有信号时重试。'],
   not_found: ['This record no longer exists.', '该记录不存在。'],
   photo_failed: ["Couldn't save the photo. Check the phone's free space.", '照片保存失败，请检查手机存储空间。'],
-  reference_archived: ['Something you chose has been archived. Choose another.', '所选内容已归档，请重新选择。'],
   stale_version: [
     'Someone else has just edited this. Reopen it to see their changes.',
     '他人刚刚修改了此内容，请重新打开查看。',

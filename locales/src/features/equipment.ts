@@ -23,7 +23,7 @@ export const equipmentMessages = {
   ],
   pickerEmptyText: [
     'The plant has no equipment. A supervisor, safety officer or admin can add it.',
-    '工厂还没有设备，主管、安全员或管理员可以添加。',
+    '工厂还没有设备，车间主管、安全员或管理员可以添加。',
   ],
   showCode: ['Show QR code', '显示二维码'],
   nextInspection: ['next inspection {{date}}', '下次检验 {{date}}'],

@@ -137,7 +137,10 @@ export const exportMessages = {
     sheetCount_one: ['{{count}} sheet', '{{count}} 页'],
     sheetCount_other: ['{{count}} sheets', '{{count}} 页'],
     paperTitle: ['Print on A4 at actual size', '请用 A4 纸按实际大小打印'],
-    paperText: ['10 stickers a sheet, each 99.1 × 57 mm.', '适用于每页 10 枚、99.1 × 57 毫米的不干胶标签纸。'],
+    paperText: [
+      '10 stickers a sheet, each 99.1\u00a0×\u00a057\u00a0mm.',
+      '适用于每页 10 枚、99.1 × 57 毫米的不干胶标签纸。',
+    ],
     noSelection: {
       title: ['Choose what to label', '请选择打印范围'],
       text: ['Scanning a label opens its equipment or confirms a checkpoint.', '扫描标签即可查看设备或确认巡检到位。'],

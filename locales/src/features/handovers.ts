@@ -31,7 +31,7 @@ export const handoverMessages = {
     unclosedPermits: ['Unclosed permits', '未关闭作业票'],
     abnormalResults: ['Abnormal readings', '巡检异常'],
     missedRounds: ['Missed or unfinished rounds', '漏检或未完成的巡检'],
-    equipmentUnderRepair: ['Equipment under repair', '检修中的设备'],
+    equipmentUnderRepair: ['Equipment under repair', '维修中的设备'],
     nothingToReport: ['Nothing to report', '无遗留事项'],
     notDone: ['Not done', '未完成'],
     none: ['None', '无'],
@@ -52,6 +52,6 @@ export const handoverErrors: ErrorMessages = {
   recipient_is_author: ['Choose someone other than yourself.', '接班人不能是本人。'],
   shift_unavailable: [
     'This shift can no longer be handed over. Reopen the form.',
-    '该班次已无法交班，请重新打开表单。',
+    '该班次已无法交班，请退出后重新填写。',
   ],
 };

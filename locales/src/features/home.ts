@@ -11,7 +11,7 @@ export const homeMessages = {
   counts: {
     rounds: ['Rounds due', '待巡检'],
     permits: ['Permits awaiting me', '待我审批作业票'],
-    hazards: ['Hazards assigned', '待整改隐患'],
+    hazards: ['Hazards assigned', '待整改'],
     workOrders: ['Work orders', '维修工单'],
     training: ['Training due', '待培训'],
     overdue: ['{{total}} overdue', '{{total}} 项逾期'],

@@ -101,8 +101,8 @@ export const importMessages = {
       open: ['See routes', '查看巡检路线'],
     },
     courses: {
-      name: ['Quiz questions', '测验题目'],
-      title: ['Import quiz questions', '导入测验题目'],
+      name: ['Quiz questions', '考试题目'],
+      title: ['Import quiz questions', '导入考试题目'],
       summary: ['One row for each question', '每道题一行'],
       requiredColumns: ['Course, Question, Correct answer, Option A, Option B', '课程、题目、正确答案、选项 A、选项 B'],
       optionalColumns: ['Options C to H, Pass mark', '选项 C 至 H、及格分'],

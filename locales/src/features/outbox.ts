@@ -2,13 +2,13 @@ import type { ErrorMessages, MessageTree } from '../message-types';
 
 export const outboxMessages = {
   title: ['Waiting items', '待发送'],
-  status: { pending: ['Waiting to send', '待发送'], rejected: ['Not accepted', '未被接受'] },
+  status: { pending: ['Waiting to send', '待发送'], rejected: ['Not accepted', '提交失败'] },
   banner: {
     offline: ['Offline', '离线'],
     waiting_one: ['Offline – {{count}} item waiting', '离线 – {{count}} 项待发送'],
     waiting_other: ['Offline – {{count}} items waiting', '离线 – {{count}} 项待发送'],
-    rejected_one: ['{{count}} item was not accepted', '{{count}} 项未被接受'],
-    rejected_other: ['{{count}} items were not accepted', '{{count}} 项未被接受'],
+    rejected_one: ['{{count}} item was not accepted', '{{count}} 项提交失败'],
+    rejected_other: ['{{count}} items were not accepted', '{{count}} 项提交失败'],
   },
   savedOffline: ['Saved. It is sent when you have signal.', '已保存，有信号时自动发送。'],
   photo: ['Photo', '照片'],

@@ -1,8 +1,10 @@
 import type { ErrorMessages, MessageTree } from '../message-types';
+import { timeZoneMessages } from './time-zones';
 
 export const plantMessages = {
   name: ['Plant name', '工厂名称'],
   timeZone: ['Time zone', '时区'],
+  timeZones: timeZoneMessages,
   onboarding: {
     title: ['Your plant', '您的工厂'],
     text: [
@@ -40,7 +42,7 @@ export const plantMessages = {
     sendByEmail: ['Send by email', '通过邮件发送'],
     send: ['Send invite', '发送邀请'],
     sent: ['Invite sent', '邀请已发送'],
-    scan: ['Scan invite code', '扫描邀请码'],
+    scan: ['Scan invite code', '扫描邀请二维码'],
     notAnInvite: ['This is not an invite code.', '这不是邀请二维码。'],
     otherServer: [
       'This invite is for another server. Sign out and scan it on the sign-in screen.',
@@ -51,7 +53,7 @@ export const plantMessages = {
     subject: ['Join {{plant}} on Plant Safety', '邀请您加入{{plant}}（工厂安全）'],
     body: [
       '{{name}} invites you to {{plant}}. Create an account in the Plant Safety app and enter the invite code {{code}}. It is valid until {{date}}.',
-      '{{name}}邀请您加入{{plant}}。请在工厂安全应用中注册账号，并输入邀请码 {{code}}，有效期至 {{date}}。',
+      '{{name}}邀请您加入{{plant}}。请在“工厂安全”应用中注册账号，并输入邀请码 {{code}}，有效期至 {{date}}。',
     ],
     server: ['Server address: {{url}}', '服务器地址：{{url}}'],
   },

@@ -8,7 +8,7 @@ export const processCardMessages = {
   saveRevision: ['Issue revision', '发布修订'],
   archive: ['Archive card', '归档卡片'],
   inForce: ['In force', '现行有效'],
-  searchPlaceholder: ['Search cards, parameters or tags', '搜索卡片、参数或位号'],
+  searchPlaceholder: ['Search unit, parameter or tag', '搜索装置、参数或位号'],
   emptyText: [
     "A process card sets a unit's normal ranges, and what to do outside them. Rounds take their limits from it.",
     '工艺卡片规定装置的正常范围及偏离时的处置措施，巡检限值以此为准。',

@@ -9,8 +9,8 @@ export const pushMessages = {
     tasks: ['Tasks and approvals', '任务与审批'],
   },
   prompt: {
-    undetermined: ["Don't miss a stop-work alert", '不错过停止作业通知'],
-    denied: ['Alerts are blocked', '通知已被禁止'],
+    undetermined: ["Don't miss a stop-work alert", '及时接收停止作业通知'],
+    denied: ['Alerts are blocked', '通知权限已关闭'],
     dismiss: ['Not now', '暂不开启'],
   },
   status: {

@@ -2,8 +2,8 @@ import type { PushToken } from '@plant-safety/domain/accounts/account-schema';
 import type { ChannelId, PushData } from '@plant-safety/domain/push/push-schema';
 import type { Clock, Instant } from '@plant-safety/domain/time/instant';
 import type { Language } from '@plant-safety/domain/users/user-schema';
-import type { ComponentType, PropsWithChildren, Ref } from 'react';
-import type { ScrollViewProps, ViewProps } from 'react-native';
+import type { ComponentType, PropsWithChildren, Ref, RefCallback } from 'react';
+import type { ScrollView, ScrollViewProps, ViewProps } from 'react-native';
 
 export type FetchResponse = Pick<Response, 'status' | 'ok' | 'body' | 'text' | 'arrayBuffer'> & {
   headers: Pick<Headers, 'get'>;
@@ -92,7 +92,7 @@ export interface PdfViewProps {
 export interface KeyboardService {
   Provider: ComponentType<PropsWithChildren>;
   /** Scrolls the focused field above the keyboard. */
-  ScrollView: ComponentType<ScrollViewProps>;
+  ScrollView: ComponentType<ScrollViewProps & { ref?: RefCallback<ScrollView> }>;
   /** Shrinks by the keyboard's height. */
   AvoidingView: ComponentType<ViewProps>;
   /** Moves up by the keyboard's height. */

@@ -116,7 +116,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radius.control,
   },
-  fill: { flexGrow: 1, flexShrink: 1 },
+  fill: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
   disabled: { opacity: 0.4 },
   iconButton: {
     width: touchTarget.minimum,

@@ -1,21 +1,25 @@
-import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import { ScrollView, useWindowDimensions, View, type LayoutChangeEvent, type ViewProps } from 'react-native';
 import { Text } from './text';
 import { createThemedStyles, radius, spacing, touchTarget } from './theme';
 import { Touchable } from './touchable';
 
-export function Chip({
-  label,
-  isSelected = false,
-  onPress,
-}: {
+interface ChipProps extends Pick<ViewProps, 'onLayout'> {
   label: string;
   isSelected?: boolean;
   onPress(): void;
-}): ReactElement {
+}
+
+export function Chip({ label, isSelected = false, onPress, onLayout }: ChipProps): ReactElement {
   const styles = useStyles();
   return (
-    <Touchable role="radio" aria-checked={isSelected} style={styles.target} onPress={() => onPress()}>
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      style={styles.target}
+      onPress={() => onPress()}
+      onLayout={onLayout}
+    >
       <View style={[styles.chip, isSelected && styles.selectedChip]}>
         <Text variant="label" color={isSelected ? 'background' : 'text'} numberOfLines={1}>
           {label}
@@ -34,8 +38,18 @@ interface ChipBarProps<Value> {
 /** A single-choice row that scrolls to the edges of the screen. */
 export function ChipBar<Value>({ options, value, onChange }: ChipBarProps<Value>): ReactElement {
   const styles = useStyles();
+  const windowWidth = useWindowDimensions().width;
+  const scrollRef = useRef<ScrollView>(null);
+
+  /** A link can open a screen with a selected chip beyond the right edge. */
+  function revealChip({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const hiddenWidth = layout.x + layout.width + spacing.xxxl - windowWidth;
+    if (hiddenWidth > 0) scrollRef.current?.scrollTo({ x: hiddenWidth, animated: false });
+  }
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -48,6 +62,7 @@ export function ChipBar<Value>({ options, value, onChange }: ChipBarProps<Value>
           label={option.label}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
+          onLayout={option.value === value ? revealChip : undefined}
         />
       ))}
     </ScrollView>

@@ -8,17 +8,24 @@ export interface Fact {
   value: string | false | null | undefined;
 }
 
+/** Renders nothing for an empty value. */
+export function FactLine({ label, value }: Fact): ReactElement | null {
+  if (!value) return null;
+  return (
+    <Column gap="none">
+      <Text variant="secondary">{label}</Text>
+      <Text selectable>{value}</Text>
+    </Column>
+  );
+}
+
 /** A card of labelled values. It omits the empty ones. */
 export function FactList({ facts }: { facts: Fact[] }): ReactElement | null {
-  const presentFacts = facts.filter((fact) => fact.value);
-  if (presentFacts.length === 0) return null;
+  if (!facts.some((fact) => fact.value)) return null;
   return (
     <Card>
-      {presentFacts.map(({ label, value }) => (
-        <Column key={label} gap="none">
-          <Text variant="secondary">{label}</Text>
-          <Text selectable>{value}</Text>
-        </Column>
+      {facts.map((fact) => (
+        <FactLine key={fact.label} {...fact} />
       ))}
     </Card>
   );

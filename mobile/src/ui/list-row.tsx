@@ -7,7 +7,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RowDivider } from './card';
 import { Icon } from './icon';
-import { Text } from './text';
+import { scaleTextWidth, Text } from './text';
 import { spacing, touchTarget, type ColorName } from './theme';
 import { Touchable } from './touchable';
 
@@ -21,19 +21,24 @@ interface RowContentProps {
   children?: ReactNode;
 }
 
+/** `trailing` wraps below the lines when it would leave them less than this. */
+const MIN_LINE_WIDTH = 128;
+
 function RowContent({ title, titleColor, subtitle, leading, trailing, children }: RowContentProps): ReactElement {
   return (
     <>
       <RowDivider />
       {leading}
-      <View style={styles.lines}>
-        <Text variant="bodyStrong" color={titleColor}>
-          {title}
-        </Text>
-        {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
-        {children}
+      <View style={styles.content}>
+        <View style={[styles.lines, { flexBasis: scaleTextWidth(MIN_LINE_WIDTH) }]}>
+          <Text variant="bodyStrong" color={titleColor}>
+            {title}
+          </Text>
+          {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+          {children}
+        </View>
+        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       </View>
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
     </>
   );
 }
@@ -94,6 +99,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   action: { flexDirection: 'row', margin: -spacing.md, marginLeft: 0 },
-  lines: { flex: 1, gap: 3 },
-  trailing: { maxWidth: '42%', alignItems: 'flex-end' },
+  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm, rowGap: 6 },
+  lines: { flexGrow: 1, flexShrink: 1, gap: 3 },
+  trailing: { maxWidth: '100%' },
 });

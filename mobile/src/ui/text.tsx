@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { PixelRatio, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { typography, useTheme, type ColorName } from './theme';
 
 interface TextProps extends NativeTextProps {
@@ -12,6 +12,11 @@ interface TextProps extends NativeTextProps {
 }
 
 export const MAX_FONT_SCALE = 1.6;
+
+/** Converts a width at the default text size to the user's text size. */
+export function scaleTextWidth(width: number): number {
+  return width * Math.min(PixelRatio.getFontScale(), MAX_FONT_SCALE);
+}
 
 export function Text({ variant = 'body', color, align, fill, style, ...props }: TextProps): ReactElement {
   const { colors } = useTheme();

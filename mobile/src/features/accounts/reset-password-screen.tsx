@@ -5,7 +5,7 @@ import {
   resetRequestInputSchema,
 } from '@plant-safety/domain/accounts/account-schema';
 import { useState, type ReactElement } from 'react';
-import { useAccountApi, useTranslate } from '../../session/use-account';
+import { useAccount, useAccountApi, useTranslate } from '../../session/use-account';
 import { Button } from '../../ui/button';
 import { bindField } from '../../ui/forms/field-frame';
 import { EmailField, PasswordField, TextField } from '../../ui/forms/text-field';
@@ -14,11 +14,11 @@ import { Screen } from '../../ui/screens/screen';
 import { Text } from '../../ui/text';
 import { useAuthentication } from './use-authentication';
 
-function CodeRequestForm({ onContinue }: { onContinue(email: string): void }): ReactElement {
+function CodeRequestForm({ email, onContinue }: { email: string; onContinue(email: string): void }): ReactElement {
   const t = useTranslate();
   const api = useAccountApi();
   const { form, controller } = useSchemaForm({
-    defaultValues: { email: '' },
+    defaultValues: { email },
     schema: resetRequestInputSchema,
     fieldsByErrorCode: { mail_not_configured: 'email', too_many_attempts: 'email' },
     async onSubmit(body) {
@@ -79,13 +79,14 @@ function NewPasswordForm({ email, onRestart }: { email: string; onRestart(): voi
 
 export function ResetPasswordScreen(): ReactElement {
   const t = useTranslate();
-  const [email, setEmail] = useState<string | null>(null);
+  const lastEmail = useAccount((account) => account.email);
+  const [{ email, hasCode }, setStep] = useState({ email: lastEmail, hasCode: false });
   return (
     <Screen title={t('accounts.reset.title')}>
-      {email === null ? (
-        <CodeRequestForm onContinue={setEmail} />
+      {hasCode ? (
+        <NewPasswordForm email={email} onRestart={() => setStep({ email, hasCode: false })} />
       ) : (
-        <NewPasswordForm email={email} onRestart={() => setEmail(null)} />
+        <CodeRequestForm email={email} onContinue={(enteredEmail) => setStep({ email: enteredEmail, hasCode: true })} />
       )}
     </Screen>
   );

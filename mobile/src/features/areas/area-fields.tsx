@@ -1,7 +1,8 @@
 import { canAdministerPlant } from '@plant-safety/domain/users/user-roles';
+import { router } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslate } from '../../session/use-account';
 import { useCurrentUser } from '../../session/use-records';
 import { Button } from '../../ui/button';
@@ -12,21 +13,9 @@ import {
   type SelectFieldProps,
 } from '../../ui/forms/select-field';
 import type { PickerContent } from '../../ui/sheets/picker-sheet';
-import { AreaSheet } from './area-sheet';
 import { useActiveAreas } from './use-areas';
 
-function AddAreaButton({ onCreated }: { onCreated(areaId: string): void }): ReactElement {
-  const t = useTranslate();
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <Button icon={Plus} label={t('areas.add')} onPress={() => setIsOpen(true)} />
-      {isOpen && <AreaSheet onSaved={(area) => onCreated(area.id)} onClose={() => setIsOpen(false)} />}
-    </>
-  );
-}
-
-function useAreaPicker(selectArea: (areaId: string) => void): PickerContent<string> {
+function useAreaPicker(): PickerContent<string> {
   const t = useTranslate();
   const user = useCurrentUser();
   return {
@@ -34,10 +23,12 @@ function useAreaPicker(selectArea: (areaId: string) => void): PickerContent<stri
     emptyText: t('areas.pickerEmptyText'),
     renderEmptyAction: (closePicker) =>
       canAdministerPlant(user) && (
-        <AddAreaButton
-          onCreated={(areaId) => {
-            selectArea(areaId);
+        <Button
+          icon={Plus}
+          label={t('areas.add')}
+          onPress={() => {
             closePicker();
+            router.push('/areas');
           }}
         />
       ),
@@ -46,9 +37,9 @@ function useAreaPicker(selectArea: (areaId: string) => void): PickerContent<stri
 
 export function AreaField(props: Omit<SelectFieldProps<string>, 'options' | 'label'>): ReactElement {
   const t = useTranslate();
-  return <SelectField label={t('areas.area')} icon={MapPin} {...useAreaPicker(props.onChange)} {...props} />;
+  return <SelectField label={t('areas.area')} icon={MapPin} {...useAreaPicker()} {...props} />;
 }
 
 export function MultiAreaField(props: Omit<MultiSelectFieldProps<string>, 'options'>): ReactElement {
-  return <MultiSelectField icon={MapPin} {...useAreaPicker((areaId) => props.onChange([areaId]))} {...props} />;
+  return <MultiSelectField icon={MapPin} {...useAreaPicker()} {...props} />;
 }

@@ -1,20 +1,25 @@
 import type { Area } from '@plant-safety/domain/areas/area-schema';
 import { canAdministerPlant } from '@plant-safety/domain/users/user-roles';
+import Archive from 'lucide-react-native/icons/archive';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
 import { useTranslate } from '../../session/use-account';
 import { useStoredRecords } from '../../session/use-records';
+import { IconButton } from '../../ui/button';
 import { compareNames } from '../../ui/compare-text';
-import { IconTile } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
+import { ArchiveSheet } from '../../ui/records/archive-sheet';
 import { RecordListScreen } from '../../ui/records/record-list-screen';
 import { RoleGuard } from '../../ui/screens/role-guard';
+import { joinFacts } from '../../ui/text';
 import { AreaSheet } from './area-sheet';
 
 export function AreaListScreen(): ReactElement {
   const t = useTranslate();
   const equipmentItems = useStoredRecords('equipment');
   const [sheet, setSheet] = useState<{ area?: Area } | null>(null);
+  const [areaToArchive, setAreaToArchive] = useState<Area | null>(null);
 
   function renderRow(area: Area): ReactElement {
     const count = equipmentItems.filter(({ areaId, archivedAt }) => areaId === area.id && archivedAt === null).length;
@@ -22,8 +27,22 @@ export function AreaListScreen(): ReactElement {
       <ListRow
         title={area.name}
         subtitle={t('areas.equipmentCount', { count })}
-        leading={<IconTile icon={MapPin} />}
-        onPress={() => setSheet({ area })}
+        action={
+          <>
+            <IconButton
+              icon={Pencil}
+              color="textSecondary"
+              label={joinFacts(t('areas.edit'), area.name)}
+              onPress={() => setSheet({ area })}
+            />
+            <IconButton
+              icon={Archive}
+              color="textSecondary"
+              label={t('areas.archive', { name: area.name })}
+              onPress={() => setAreaToArchive(area)}
+            />
+          </>
+        }
       />
     );
   }
@@ -43,6 +62,15 @@ export function AreaListScreen(): ReactElement {
         createAction={{ label: t('areas.add'), onPress: () => setSheet({}) }}
       >
         {sheet && <AreaSheet area={sheet.area} onClose={() => setSheet(null)} />}
+        {areaToArchive && (
+          <ArchiveSheet
+            recordType="area"
+            recordId={areaToArchive.id}
+            title={t('areas.archive', { name: areaToArchive.name })}
+            text={t('areas.archiveText')}
+            onClose={() => setAreaToArchive(null)}
+          />
+        )}
       </RecordListScreen>
     </RoleGuard>
   );

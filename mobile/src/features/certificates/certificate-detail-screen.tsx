@@ -4,11 +4,10 @@ import { findRenewal } from '@plant-safety/domain/certificates/certificate-statu
 import { getRecordPath } from '@plant-safety/domain/records/resource-paths';
 import { countDays } from '@plant-safety/domain/time/plant-time';
 import { router } from 'expo-router';
-import Archive from 'lucide-react-native/icons/archive';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslate } from '../../session/use-account';
 import { useCurrentUser, useStoredRecord, useStoredRecords } from '../../session/use-records';
 import { useTimeFormatter } from '../../session/use-time-formatter';
@@ -17,12 +16,11 @@ import type { ButtonProps } from '../../ui/button';
 import { ListCard } from '../../ui/card';
 import { FactList } from '../../ui/fact-list';
 import { Row } from '../../ui/layout';
-import { goBack } from '../../ui/navigation';
 import { Notice } from '../../ui/notice';
 import { PhotoCover } from '../../ui/photos/photo-cover';
-import { ArchiveSheet } from '../../ui/records/archive-sheet';
 import { RecordHeading } from '../../ui/records/record-heading';
 import { RecordLoader } from '../../ui/records/record-loader';
+import { useArchiveAction } from '../../ui/records/use-archive-action';
 import { ActionFooter } from '../../ui/screens/action-footer';
 import { Screen } from '../../ui/screens/screen';
 import { Section } from '../../ui/section';
@@ -57,7 +55,12 @@ function CertificateDetail({ certificate }: { certificate: Certificate }): React
   const holder = useStoredRecord('user', certificate.holderId);
   const status = useExpiryStatus(certificate);
   const renewal = findRenewal(useStoredRecords('certificate'), certificate);
-  const [isArchiveSheetOpen, setIsArchiveSheetOpen] = useState(false);
+  const archiveAction = useArchiveAction({
+    recordType: 'certificate',
+    recordId: certificate.id,
+    title: t('certificates.archive'),
+    text: t('certificates.archiveText'),
+  });
   const isArchived = certificate.archivedAt !== null;
   const isCurrent = !isArchived && !renewal;
   const canEdit = canEditCertificates(useCurrentUser()) && !isArchived;
@@ -72,12 +75,7 @@ function CertificateDetail({ certificate }: { certificate: Certificate }): React
       title={t('certificates.certificate')}
       menuItems={[
         canEdit && { label: t('certificates.edit'), icon: Pencil, onPress: () => router.push(`${path}/edit`) },
-        canEdit && {
-          label: t('certificates.archive'),
-          icon: Archive,
-          isDestructive: true,
-          onPress: () => setIsArchiveSheetOpen(true),
-        },
+        canEdit && archiveAction.menuItem,
       ]}
       footer={canEdit && isCurrent && <ActionFooter buttons={[renewButton]} />}
     >
@@ -108,16 +106,7 @@ function CertificateDetail({ certificate }: { certificate: Certificate }): React
           </ListCard>
         </Section>
       )}
-      {isArchiveSheetOpen && (
-        <ArchiveSheet
-          recordType="certificate"
-          recordId={certificate.id}
-          title={t('certificates.archive')}
-          text={t('certificates.archiveText')}
-          onArchived={goBack}
-          onClose={() => setIsArchiveSheetOpen(false)}
-        />
-      )}
+      {archiveAction.sheet}
     </Screen>
   );
 }

@@ -1,10 +1,11 @@
 import { canEditCertificates } from '@plant-safety/domain/certificates/certificate-permissions';
 import type { Certificate } from '@plant-safety/domain/certificates/certificate-schema';
 import { compareExpiryDates, getExpiryState } from '@plant-safety/domain/certificates/certificate-status';
+import { toInstant } from '@plant-safety/domain/time/plant-time';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslate } from '../../session/use-account';
-import { useCurrentUser, useRecordTable } from '../../session/use-records';
+import { useCurrentUser, usePlant, useRecordTable } from '../../session/use-records';
 import { useTimeFormatter } from '../../session/use-time-formatter';
 import { RECORD_ICONS } from '../../ui/records/record-icons';
 import { RecordListScreen } from '../../ui/records/record-list-screen';
@@ -16,6 +17,7 @@ export function CertificateListScreen(): ReactElement {
   const t = useTranslate();
   const user = useCurrentUser();
   const userTable = useRecordTable('user');
+  const { timeZone } = usePlant();
   const { today } = useTimeFormatter();
   const currentIds = new Set(useCurrentCertificates().map(({ id }) => id));
   const isInUse = ({ id, holderId }: Certificate): boolean =>
@@ -46,11 +48,14 @@ export function CertificateListScreen(): ReactElement {
         certificate.number,
         userTable.get(certificate.holderId)?.name,
       ]}
+      getTime={({ expiresOn }) => toInstant({ date: expiresOn, time: '00:00' }, timeZone)}
+      timeLabel={t('certificates.list.expiry')}
       renderRow={(certificate) => (
         <CertificateRow certificate={certificate} isSuperseded={!currentIds.has(certificate.id)} />
       )}
       emptyIcon={RECORD_ICONS.certificate}
       emptyText={t(canEdit ? 'certificates.list.editorEmptyText' : 'certificates.list.emptyText')}
+      emptyViewTexts={{ mine: t('certificates.list.emptyText') }}
       createAction={canEdit && { label: t('certificates.add'), onPress: () => router.push('/certificates/new') }}
     />
   );

@@ -6,13 +6,12 @@ import { useTranslate } from '../../session/use-account';
 import { useCurrentUser, useStoredRecord } from '../../session/use-records';
 import { useTimeFormatter } from '../../session/use-time-formatter';
 import { Badge } from '../../ui/badge';
-import { ListCard } from '../../ui/card';
 import { IconTile } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
+import { ListSection } from '../../ui/list-section';
 import { openRecord } from '../../ui/navigation';
 import { RECORD_ICONS } from '../../ui/records/record-icons';
 import { StatusLine } from '../../ui/records/status-line';
-import { Section } from '../../ui/section';
 import { joinFacts } from '../../ui/text';
 import { CERTIFICATE_TONES, CertificateStatusBadge } from './certificate-badges';
 import { formatCertificateKind } from './certificate-text';
@@ -34,6 +33,7 @@ export function CertificateRow({
       title={formatCertificateKind(certificate, t)}
       subtitle={joinFacts(holder?.name, certificate.number)}
       leading={<IconTile icon={RECORD_ICONS.certificate} tone={tone} size={48} />}
+      hasChevron={false}
       onPress={() => openRecord('certificate', certificate.id)}
     >
       <StatusLine>
@@ -44,18 +44,15 @@ export function CertificateRow({
 }
 
 /** The current certificates of one member. It renders nothing when there are none. */
-export function HolderCertificateSection({ holderId }: { holderId: string }): ReactElement | null {
+export function HolderCertificateSection({ holderId }: { holderId: string }): ReactElement {
   const t = useTranslate();
   const certificates = useCurrentCertificates().filter((certificate) => certificate.holderId === holderId);
-  if (certificates.length === 0) return null;
   return (
-    <Section title={t('certificates.title')}>
-      <ListCard>
-        {certificates.map((certificate) => (
-          <CertificateRow key={certificate.id} certificate={certificate} />
-        ))}
-      </ListCard>
-    </Section>
+    <ListSection title={t('certificates.title')}>
+      {certificates.map((certificate) => (
+        <CertificateRow key={certificate.id} certificate={certificate} />
+      ))}
+    </ListSection>
   );
 }
 

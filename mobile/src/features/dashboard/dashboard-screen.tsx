@@ -8,7 +8,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslate } from '../../session/use-account';
 import { useTimeFormatter } from '../../session/use-time-formatter';
 import { IconButton } from '../../ui/button';
-import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { RoleGuard } from '../../ui/screens/role-guard';
 import { Screen } from '../../ui/screens/screen';
@@ -75,15 +74,13 @@ function PlantDashboard(): ReactElement {
       headerAction={<IconButton icon={Share} label={t('exports.title')} onPress={() => router.push('/exports')} />}
       isScrollable={false}
     >
-      <Column style={styles.filters}>
-        <AreaChipBar value={selectedAreaId} onChange={setSelectedAreaId} />
-      </Column>
       <ScrollView
         contentContainerStyle={[styles.content, { paddingBottom: spacing.xxl + bottom }]}
         refreshControl={
           <RefreshControl refreshing={refresh.isRunning} onRefresh={startRefresh} tintColor={colors.brand} />
         }
       >
+        <AreaChipBar value={selectedAreaId} onChange={setSelectedAreaId} />
         {dashboard ? (
           <DashboardSections dashboard={dashboard} areaId={areaId} isStale={isStale} onRetry={startRefresh} />
         ) : (
@@ -104,6 +101,5 @@ export function DashboardScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  filters: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg },
+  content: { flexGrow: 1, paddingTop: spacing.xs, gap: spacing.md, paddingHorizontal: spacing.lg },
 });

@@ -13,13 +13,12 @@ import { useOnlineList, useOnlineQuery } from '../../session/use-online-query';
 import { useSession } from '../../session/use-session';
 import { CardList } from '../../ui/card-list';
 import { ChipBar } from '../../ui/chips';
-import { Column } from '../../ui/layout';
+import { ListToolbar } from '../../ui/list-toolbar';
 import { OnlineListFooter, OnlineListPlaceholder } from '../../ui/records/online-list-states';
 import { RoleGuard } from '../../ui/screens/role-guard';
 import { Screen } from '../../ui/screens/screen';
 import { EmptyState } from '../../ui/states/empty-state';
 import { Text } from '../../ui/text';
-import { spacing } from '../../ui/theme';
 import { LocationLine } from '../equipment/location-line';
 import { RecordRow } from '../search/record-row';
 import { NotFoundScreen } from '../shell/not-found-screen';
@@ -49,11 +48,11 @@ function FigureList({ figure: initialFigure, areaId, equipmentId }: FigureSelect
 
   return (
     <Screen title={t(`dashboard.groups.${group.name}`)} isScrollable={false}>
-      <Column style={{ paddingHorizontal: spacing.lg, paddingBottom: spacing.md }}>
+      <ListToolbar>
         <ChipBar options={chipOptions} value={figure} onChange={setFigure} />
         {(areaId ?? equipmentId) && <LocationLine equipmentId={equipmentId ?? null} areaId={areaId} />}
         <Text variant="secondary">{t(`dashboard.definitions.${group.name}`)}</Text>
-      </Column>
+      </ListToolbar>
       <CardList
         key={figure}
         items={list.items}

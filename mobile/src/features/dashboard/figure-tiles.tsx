@@ -8,6 +8,7 @@ import { useTranslate } from '../../session/use-account';
 import { Card } from '../../ui/card';
 import { Row } from '../../ui/layout';
 import { joinFacts, Text } from '../../ui/text';
+import { typography } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { openFigureList } from './figure-groups';
 import type { DashboardSectionProps } from './use-dashboard';
@@ -26,9 +27,13 @@ function FigureTile({
   return (
     <Touchable style={styles.tile} onPress={onPress}>
       <Card style={styles.card}>
-        <Text variant="secondary">{label}</Text>
+        <Text variant="secondary" style={styles.label}>
+          {label}
+        </Text>
         <Text variant="largeTitle">{value}</Text>
-        <Text variant="caption">{children}</Text>
+        <Text variant="caption" style={styles.detail}>
+          {children}
+        </Text>
       </Card>
     </Touchable>
   );
@@ -127,4 +132,7 @@ export function ComplianceTiles({ dashboard, areaId }: DashboardSectionProps): R
 const styles = StyleSheet.create({
   tile: { flex: 1 },
   card: { flexGrow: 1, gap: 2, padding: 14 },
+  // These align the values of adjacent tiles when one label wraps or one detail is empty.
+  label: { flexGrow: 1 },
+  detail: { minHeight: typography.caption.lineHeight },
 });

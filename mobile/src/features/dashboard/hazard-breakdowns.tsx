@@ -4,11 +4,11 @@ import { View } from 'react-native';
 import { useTranslate } from '../../session/use-account';
 import { useRecordTable, useStoredRecord } from '../../session/use-records';
 import { Badge } from '../../ui/badge';
-import { Card, ListCard } from '../../ui/card';
+import { Card } from '../../ui/card';
 import { LegendSwatch } from '../../ui/charts/legend-swatch';
 import { Column, Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
-import { Section } from '../../ui/section';
+import { ListSection } from '../../ui/list-section';
 import { joinFacts, Text } from '../../ui/text';
 import { createThemedStyles, spacing, touchTarget } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
@@ -75,25 +75,18 @@ export function RepeatedHazardSection({ dashboard: { repeatedHazards }, areaId }
   const t = useTranslate();
   const equipmentTable = useRecordTable('equipment');
   return (
-    <Section title={t('dashboard.repeatedHazards')}>
-      <ListCard>
-        {repeatedHazards.map(({ equipmentId, hazardCount }) => (
-          <ListRow
-            key={equipmentId}
-            title={equipmentTable.get(equipmentId)?.name ?? t('equipment.title')}
-            trailing={<Badge tone="warning" label={t('dashboard.hazardCount', { count: hazardCount })} />}
-            onPress={() => openFigureList({ figure: 'reportedHazards', areaId, equipmentId })}
-          >
-            <LocationLine equipmentId={equipmentId} />
-          </ListRow>
-        ))}
-      </ListCard>
-      {repeatedHazards.length === 0 && (
-        <Card>
-          <Text color="textSecondary">{t('dashboard.noRepeatedHazards')}</Text>
-        </Card>
-      )}
-    </Section>
+    <ListSection title={t('dashboard.repeatedHazards')} emptyText={t('dashboard.noRepeatedHazards')}>
+      {repeatedHazards.map(({ equipmentId, hazardCount }) => (
+        <ListRow
+          key={equipmentId}
+          title={equipmentTable.get(equipmentId)?.name ?? t('equipment.title')}
+          trailing={<Badge tone="warning" label={t('dashboard.hazardCount', { count: hazardCount })} />}
+          onPress={() => openFigureList({ figure: 'reportedHazards', areaId, equipmentId })}
+        >
+          <LocationLine equipmentId={equipmentId} />
+        </ListRow>
+      ))}
+    </ListSection>
   );
 }
 

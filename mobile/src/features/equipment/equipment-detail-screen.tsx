@@ -2,7 +2,6 @@ import { canEditEquipment } from '@plant-safety/domain/equipment/equipment-permi
 import type { Equipment } from '@plant-safety/domain/equipment/equipment-schema';
 import type { MessageKey } from '@plant-safety/locales/translator';
 import { router } from 'expo-router';
-import Archive from 'lucide-react-native/icons/archive';
 import Pencil from 'lucide-react-native/icons/pencil';
 import QrCodeIcon from 'lucide-react-native/icons/qr-code';
 import { useState, type ComponentType, type ReactElement } from 'react';
@@ -12,20 +11,19 @@ import { useTimeFormatter } from '../../session/use-time-formatter';
 import { TagBadge } from '../../ui/badge';
 import { IconButton, type ButtonProps } from '../../ui/button';
 import { ChipBar } from '../../ui/chips';
-import { goBack } from '../../ui/navigation';
 import { QrCode } from '../../ui/qr-code';
-import { ArchiveSheet } from '../../ui/records/archive-sheet';
 import { RecordHeading } from '../../ui/records/record-heading';
 import { RecordLoader } from '../../ui/records/record-loader';
+import { useArchiveAction } from '../../ui/records/use-archive-action';
 import { ActionFooter } from '../../ui/screens/action-footer';
 import { Screen } from '../../ui/screens/screen';
 import { Sheet } from '../../ui/sheets/sheet';
 import { joinFacts, Text } from '../../ui/text';
+import { EquipmentLabelButton } from '../exports/export-actions';
 import { openHazardForm } from '../hazards/hazard-navigation';
 import { useNextInspectionDate } from '../maintenance-plans/use-maintenance-plans';
 import { EquipmentMaintenance } from '../work-orders/equipment-maintenance';
 import { openWorkOrderForm } from '../work-orders/work-order-navigation';
-import { EquipmentLabelButton } from '../exports/export-actions';
 import { EquipmentHazards, EquipmentInspections, EquipmentPermits } from './equipment-history';
 import { EquipmentOverview } from './equipment-overview';
 import { EquipmentStatusBadge } from './equipment-rows';
@@ -46,8 +44,13 @@ function EquipmentDetail({ equipment }: { equipment: Equipment }): ReactElement 
   const inspectionDate = useNextInspectionDate(equipmentId);
   const canEdit = canEditEquipment(useCurrentUser()) && archivedAt === null;
   const [tabIndex, setTabIndex] = useState(0);
-  const [sheetName, setSheetName] = useState<'code' | 'archive' | null>(null);
-  const closeSheet = (): void => setSheetName(null);
+  const [isCodeOpen, setIsCodeOpen] = useState(false);
+  const archiveAction = useArchiveAction({
+    recordType: 'equipment',
+    recordId: equipmentId,
+    title: t('equipment.archive'),
+    text: t('equipment.archiveText'),
+  });
   const Content = TABS[tabIndex]?.Content ?? EquipmentOverview;
   const buttons: ButtonProps[] = [
     { label: t('hazards.report'), variant: 'secondary', onPress: () => openHazardForm({ equipmentId, areaId }) },
@@ -58,7 +61,7 @@ function EquipmentDetail({ equipment }: { equipment: Equipment }): ReactElement 
     <Screen
       title={t('equipment.title')}
       headerAction={
-        <IconButton icon={QrCodeIcon} label={t('equipment.showCode')} onPress={() => setSheetName('code')} />
+        <IconButton icon={QrCodeIcon} label={t('equipment.showCode')} onPress={() => setIsCodeOpen(true)} />
       }
       menuItems={[
         canEdit && {
@@ -66,12 +69,7 @@ function EquipmentDetail({ equipment }: { equipment: Equipment }): ReactElement 
           icon: Pencil,
           onPress: () => router.push(`/equipment/${equipmentId}/edit`),
         },
-        canEdit && {
-          label: t('equipment.archive'),
-          icon: Archive,
-          isDestructive: true,
-          onPress: () => setSheetName('archive'),
-        },
+        canEdit && archiveAction.menuItem,
       ]}
       footer={archivedAt === null && <ActionFooter buttons={buttons} />}
     >
@@ -91,24 +89,15 @@ function EquipmentDetail({ equipment }: { equipment: Equipment }): ReactElement 
         onChange={setTabIndex}
       />
       <Content equipment={equipment} />
-      {sheetName === 'code' && (
-        <Sheet title={tag} footer={<EquipmentLabelButton equipment={equipment} />} onClose={closeSheet}>
+      {isCodeOpen && (
+        <Sheet title={tag} footer={<EquipmentLabelButton equipment={equipment} />} onClose={() => setIsCodeOpen(false)}>
           <QrCode text={tag} label={tag} />
           <Text color="textSecondary" align="center">
             {name}
           </Text>
         </Sheet>
       )}
-      {sheetName === 'archive' && (
-        <ArchiveSheet
-          recordType="equipment"
-          recordId={equipmentId}
-          title={t('equipment.archive')}
-          text={t('equipment.archiveText')}
-          onArchived={goBack}
-          onClose={closeSheet}
-        />
-      )}
+      {archiveAction.sheet}
     </Screen>
   );
 }

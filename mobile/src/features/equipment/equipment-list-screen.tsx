@@ -27,6 +27,7 @@ export function EquipmentListScreen(): ReactElement {
       views={[
         { key: 'all', label: t('common.all'), matches: (equipment) => equipment.archivedAt === null },
         ...statusViews,
+        { key: 'archived', label: t('common.archived'), matches: (equipment) => equipment.archivedAt !== null },
       ]}
       compareRecords={compareTags}
       searchPlaceholder={t('equipment.searchPlaceholder')}

@@ -8,12 +8,9 @@ import { useTranslate } from '../../session/use-account';
 import { useNow } from '../../session/use-now';
 import { useOnlineQuery } from '../../session/use-online-query';
 import { useStoredRecords } from '../../session/use-records';
-import { Card, ListCard } from '../../ui/card';
 import { ListSection } from '../../ui/list-section';
 import { Notice } from '../../ui/notice';
-import { Section } from '../../ui/section';
 import { LoadingSkeleton } from '../../ui/states/loading-skeleton';
-import { Text } from '../../ui/text';
 import { HazardLinkRow } from '../hazards/hazard-rows';
 import { useOpenHazards } from '../hazards/use-hazards';
 import { PermitLinkRow } from '../permits/permit-rows';
@@ -69,15 +66,9 @@ function OpenRecords({ equipmentId }: { equipmentId: string }): ReactElement {
     ...workOrders.map((workOrder) => <WorkOrderLinkRow key={workOrder.id} workOrder={workOrder} />),
   ];
   return (
-    <Section title={t('equipment.openRecords')}>
-      {rows.length > 0 ? (
-        <ListCard>{rows}</ListCard>
-      ) : (
-        <Card>
-          <Text color="textSecondary">{t('equipment.noOpenRecords')}</Text>
-        </Card>
-      )}
-    </Section>
+    <ListSection title={t('equipment.openRecords')} emptyText={t('equipment.noOpenRecords')}>
+      {rows}
+    </ListSection>
   );
 }
 

@@ -8,7 +8,7 @@ import { Card } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
 import { RECORD_ICONS } from '../../ui/records/record-icons';
-import { Text } from '../../ui/text';
+import { scaleTextWidth, Text } from '../../ui/text';
 import { spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 
@@ -23,6 +23,9 @@ interface CountTileProps {
   isNarrow?: boolean;
 }
 
+/** Fits the longest word of a label at the default text size. */
+const MIN_TILE_WIDTH = 84;
+
 export function CountTile({
   label,
   recordType,
@@ -36,7 +39,7 @@ export function CountTile({
   return (
     <Touchable
       aria-label={[`${label}: ${count}`, overdueText].filter(Boolean).join(', ')}
-      style={styles.tile}
+      style={{ flexGrow: 1, flexBasis: scaleTextWidth(MIN_TILE_WIDTH) }}
       onPress={() => router.push({ pathname: RESOURCE_PATHS[recordType], params: count > 0 ? { view } : {} })}
     >
       <Card style={styles.card}>
@@ -60,6 +63,5 @@ export function CountTile({
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1 },
   card: { flexGrow: 1, gap: 0, padding: spacing.md, paddingRight: 10 },
 });

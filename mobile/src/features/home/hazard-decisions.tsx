@@ -5,32 +5,28 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslate } from '../../session/use-account';
 import { useCurrentUser } from '../../session/use-records';
-import { ListCard } from '../../ui/card';
-import { Section } from '../../ui/section';
+import { ListSection } from '../../ui/list-section';
 import { HazardRow } from '../hazards/hazard-rows';
 import { useOpenHazards } from '../hazards/use-hazards';
 
 const MAX_ROW_COUNT = 3;
 
 /** The hazards that the user can assign or verify, major ones first. */
-export function HazardDecisions(): ReactElement | null {
+export function HazardDecisions(): ReactElement {
   const t = useTranslate();
   const user = useCurrentUser();
   const hazards = useOpenHazards()
     .filter((hazard) => coversArea(user, hazard.areaId) || hazard.reporterId === user.id)
     .filter((hazard) => canVerifyHazard(user, hazard) || (needsAssignment(hazard) && canManageHazard(user, hazard)))
     .sort((first, second) => Number(second.grade === 'major') - Number(first.grade === 'major'));
-  if (hazards.length === 0) return null;
   return (
-    <Section
+    <ListSection
       title={t('home.hazardsNeedingMe')}
       link={{ label: t('common.seeAll'), onPress: () => router.push('/hazards') }}
     >
-      <ListCard>
-        {hazards.slice(0, MAX_ROW_COUNT).map((hazard) => (
-          <HazardRow key={hazard.id} hazard={hazard} />
-        ))}
-      </ListCard>
-    </Section>
+      {hazards.slice(0, MAX_ROW_COUNT).map((hazard) => (
+        <HazardRow key={hazard.id} hazard={hazard} />
+      ))}
+    </ListSection>
   );
 }

@@ -1,6 +1,5 @@
 import { getShift } from '@plant-safety/domain/plants/plant-shifts';
 import type { LocalTime } from '@plant-safety/domain/time/plant-time';
-import { canAdministerPlant } from '@plant-safety/domain/users/user-roles';
 import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import Plus from 'lucide-react-native/icons/plus';
@@ -34,6 +33,7 @@ function TaskOverview(): ReactElement {
   return (
     <>
       <NextTask tasks={tasks} />
+      <SetupChecklist />
       <TaskCounts tasks={tasks} />
     </>
   );
@@ -48,7 +48,7 @@ export function HomeScreen(): ReactElement {
     <Screen
       headerKind="tab"
       title={t(`home.greetings.${getDayPeriod(formatTime(now))}`, { name: user.name })}
-      overline={joinFacts(plant.name, t(`plants.shifts.${getShift(plant, now).kind}`))}
+      overline={joinFacts(t(`plants.shifts.${getShift(plant, now).kind}`), plant.name)}
       headerAction={
         <IconButton
           icon={Search}
@@ -79,7 +79,6 @@ export function HomeScreen(): ReactElement {
           onPress={() => openPermitForm()}
         />
       </Row>
-      {canAdministerPlant(user) && <SetupChecklist />}
       <ActiveWorkSection />
       <HazardDecisions />
       <PushPrompt />

@@ -1,17 +1,19 @@
-import { canExportRecords } from '@plant-safety/domain/exports/export-permissions';
 import { canReadDashboard } from '@plant-safety/domain/dashboard/dashboard-permissions';
+import { canExportRecords } from '@plant-safety/domain/exports/export-permissions';
+import { canImportRecords } from '@plant-safety/domain/imports/import-permissions';
 import { canReadTrainingProgress } from '@plant-safety/domain/training/training-permissions';
 import { canAdministerPlant } from '@plant-safety/domain/users/user-roles';
 import type { User } from '@plant-safety/domain/users/user-schema';
 import type { MessageKey } from '@plant-safety/locales/translator';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import FileDown from 'lucide-react-native/icons/file-down';
+import FileUp from 'lucide-react-native/icons/file-up';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { IconComponent } from '../../ui/icon';
 import { RECORD_ICONS } from '../../ui/records/record-icons';
 
-interface Module {
+export interface Module {
   path: string;
   titleKey: MessageKey;
   icon: IconComponent;
@@ -61,6 +63,7 @@ export const MODULE_GROUPS: { titleKey: MessageKey; modules: Module[] }[] = [
     titleKey: 'home.modules.management',
     modules: [
       { path: '/dashboard', titleKey: 'dashboard.title', icon: ChartLine, isAllowed: canReadDashboard },
+      { path: '/imports', titleKey: 'imports.title', icon: FileUp, isAllowed: canImportRecords },
       { path: '/exports', titleKey: 'exports.title', icon: FileDown, isAllowed: canExportRecords },
       { path: '/labels', titleKey: 'exports.labels.title', icon: QrCode, isAllowed: canExportRecords },
       { path: '/users', titleKey: 'users.title', icon: RECORD_ICONS.user, isAllowed: canAdministerPlant },

@@ -1,12 +1,9 @@
 import type { ReactElement } from 'react';
-import { router } from 'expo-router';
 import { useTranslate } from '../../session/use-account';
 import { useCurrentUser, usePlant } from '../../session/use-records';
-import { ListCard } from '../../ui/card';
-import { IconTile } from '../../ui/icon';
-import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screens/screen';
 import { Section } from '../../ui/section';
+import { ModuleGrid } from './module-grid';
 import { MODULE_GROUPS } from './module-groups';
 
 /** The Plant tab: every module that the user's roles allow. */
@@ -21,16 +18,7 @@ export function ModuleListScreen(): ReactElement {
         if (modules.length === 0) return null;
         return (
           <Section key={group.titleKey} title={t(group.titleKey)}>
-            <ListCard>
-              {modules.map(({ path, titleKey, icon }) => (
-                <ListRow
-                  key={path}
-                  title={t(titleKey)}
-                  leading={<IconTile icon={icon} tone="brand" size={36} />}
-                  onPress={() => router.push(path)}
-                />
-              ))}
-            </ListCard>
+            <ModuleGrid modules={modules} />
           </Section>
         );
       })}

@@ -9,9 +9,11 @@ import { useStoredRecord } from '../../session/use-records';
 import { useTimeFormatter } from '../../session/use-time-formatter';
 import { openRecord } from '../../ui/navigation';
 import { SegmentedProgress } from '../../ui/segmented-progress';
+import { TaskCard } from '../../ui/task-card';
+import { joinFacts, Text } from '../../ui/text';
+import { spacing } from '../../ui/theme';
 import { openRoundRun } from '../rounds/round-navigation';
 import { useProgressText } from '../rounds/use-rounds';
-import { NextTaskCard } from './next-task-card';
 import type { Tasks } from './use-tasks';
 
 interface RecordTask {
@@ -19,6 +21,8 @@ interface RecordTask {
   id: string;
   title: string;
   number?: string | null;
+  typeName?: string;
+  areaId?: string;
   dueAt?: Instant | LocalDate | null;
 }
 
@@ -27,14 +31,14 @@ function NextRound({ round }: { round: Round }): ReactElement {
   const { now, formatShortDateTime } = useTimeFormatter();
   const checkpoints = useStoredRecord('route', round.routeId)?.checkpoints ?? [];
   const latestResults = getLatestResults(round);
+  const deadlineText =
+    getRoundState(round, now) === 'overdue'
+      ? t('common.overdue')
+      : t('rounds.due', { time: formatShortDateTime(round.dueAt) });
   return (
-    <NextTaskCard
+    <TaskCard
       title={round.routeName}
-      deadlineText={
-        getRoundState(round, now) === 'overdue'
-          ? t('common.overdue')
-          : t('rounds.due', { time: formatShortDateTime(round.dueAt) })
-      }
+      overline={joinFacts(t('home.nextUp'), deadlineText)}
       detail={useProgressText(round)}
       actionLabel={t(round.startedAt ? 'rounds.continue' : 'rounds.start')}
       onPress={() => openRoundRun(round.id)}
@@ -42,28 +46,39 @@ function NextRound({ round }: { round: Round }): ReactElement {
       <SegmentedProgress
         segmentColors={checkpoints.map(({ id }) => (latestResults.has(id) ? 'heroAccent' : 'heroTrack'))}
       />
-    </NextTaskCard>
+    </TaskCard>
   );
 }
 
-function NextRecord({ recordType, id, title, number, dueAt }: RecordTask): ReactElement {
+function NextRecord({ recordType, id, title, number, typeName, areaId, dueAt }: RecordTask): ReactElement {
   const t = useTranslate();
   const { formatDueDay } = useTimeFormatter();
+  const subtitle = joinFacts(typeName, useStoredRecord('area', areaId)?.name);
   return (
-    <NextTaskCard
+    <TaskCard
       title={title}
-      deadlineText={dueAt && formatDueDay(dueAt)}
+      overline={joinFacts(t('home.nextUp'), dueAt && formatDueDay(dueAt))}
       detail={number}
       actionLabel={t(`home.open.${recordType}`)}
       onPress={() => openRecord(recordType, id)}
-    />
+    >
+      {subtitle !== '' && (
+        <Text color="onHeroSecondary" numberOfLines={2} style={{ marginTop: -spacing.sm }}>
+          {subtitle}
+        </Text>
+      )}
+    </TaskCard>
   );
 }
 
 /** A permit comes first because a crew is waiting for it, then a major hazard. */
 export function NextTask({ tasks }: { tasks: Tasks }): ReactElement | null {
+  const t = useTranslate();
   const [permit] = tasks.permits;
-  if (permit) return <NextRecord recordType="permit" {...permit} title={permit.description} />;
+  if (permit) {
+    const typeName = t(`permits.types.${permit.type}`);
+    return <NextRecord recordType="permit" {...permit} title={permit.description} typeName={typeName} />;
+  }
   const majorHazard = tasks.hazards.find(({ grade }) => grade === 'major');
   if (majorHazard) return <NextRecord recordType="hazard" {...majorHazard} />;
   const [round] = tasks.rounds;

@@ -28,7 +28,7 @@ export function TaskCounts({
         />
         <CountTile label={t('home.counts.permits')} recordType="permit" count={permits.length} view="awaiting" />
       </Row>
-      <Row align="stretch">
+      <Row align="stretch" wrap>
         <CountTile
           label={t('home.counts.hazards')}
           recordType="hazard"

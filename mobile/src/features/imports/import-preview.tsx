@@ -9,8 +9,8 @@ import { Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { ListSection } from '../../ui/list-section';
 import { Notice } from '../../ui/notice';
+import { StatisticCard } from '../../ui/statistic-card';
 import { joinFacts, Text } from '../../ui/text';
-import { StatisticCard } from '../training/statistic-card';
 
 const ACTIONS = ['created', 'updated', 'unchanged'] as const;
 const MAX_LISTED_NAME_COUNT = 30;

@@ -17,7 +17,7 @@ export function ImportProgress({ step }: { step: 'checking' | 'saving' }): React
   const t = useTranslate();
   const { colors } = useTheme();
   return (
-    <Column fill align="center" justify="center" aria-live="polite">
+    <Column style={{ flexGrow: 1 }} align="center" justify="center" aria-live="polite">
       <ActivityIndicator size="large" color={colors.brand} aria-label={t('common.loading')} />
       <Text role="heading" variant="title" align="center">
         {t(`imports.${step}.title`)}

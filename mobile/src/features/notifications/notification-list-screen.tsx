@@ -82,6 +82,7 @@ export function NotificationListScreen(): ReactElement {
       compareRecords={(first, second) => compareInstants(second.at, first.at)}
       searchPlaceholder={t('notifications.searchPlaceholder')}
       getSearchTexts={(notification) => [notification.title, notification.body]}
+      getTime={(notification) => notification.at}
       getSectionTitle={(notification) => formatDay(notification.at)}
       renderRow={(notification) => <NotificationRow notification={notification} />}
       emptyIcon={Bell}

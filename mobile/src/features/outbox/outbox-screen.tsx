@@ -82,7 +82,7 @@ function CommandRow({ command }: { command: OutboxCommand }): ReactElement {
           </Text>
         )}
       </ListRow>
-      {command.status === 'rejected' && <RejectionPanel command={command} />}
+      {command.status === 'rejected' && <RejectionPanel key={command.id} command={command} />}
     </>
   );
 }

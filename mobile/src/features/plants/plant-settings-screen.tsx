@@ -1,13 +1,14 @@
 import { MAX_SHIFT_COUNT, plantUpdateSchema } from '@plant-safety/domain/plants/plant-schema';
 import type { LocalDate, LocalTime } from '@plant-safety/domain/time/plant-time';
 import { canAdministerPlant } from '@plant-safety/domain/users/user-roles';
+import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslate } from '../../session/use-account';
 import { usePlant } from '../../session/use-records';
 import { useSession } from '../../session/use-session';
 import { useTimeFormatter } from '../../session/use-time-formatter';
-import { IconButton } from '../../ui/button';
+import { Button, IconButton } from '../../ui/button';
 import { ListCard } from '../../ui/card';
 import { DateField, TimeField } from '../../ui/forms/date-time-fields';
 import { bindField, type FieldBinding } from '../../ui/forms/field-frame';
@@ -32,9 +33,8 @@ interface PlantSettingsValues {
 
 function ShiftList({ value, onChange }: FieldBinding<LocalTime[]>): ReactElement {
   const t = useTranslate();
-  const addLink = { label: t('plants.settings.addShift'), onPress: () => onChange([...value, '00:00']) };
   return (
-    <Section title={t('plants.settings.shifts')} link={value.length < MAX_SHIFT_COUNT ? addLink : undefined}>
+    <Section title={t('plants.settings.shifts')}>
       {value.map((startTime, index) => {
         const removeLink = { label: t('common.remove'), onPress: () => onChange(value.toSpliced(index, 1)) };
         return (
@@ -47,6 +47,15 @@ function ShiftList({ value, onChange }: FieldBinding<LocalTime[]>): ReactElement
           />
         );
       })}
+      {value.length < MAX_SHIFT_COUNT && (
+        <Button
+          compact
+          variant="tinted"
+          icon={Plus}
+          label={t('plants.settings.addShift')}
+          onPress={() => onChange([...value, '00:00'])}
+        />
+      )}
     </Section>
   );
 }

@@ -8,7 +8,7 @@ import { useStoredRecord } from '../../session/use-records';
 import { useTimeFormatter } from '../../session/use-time-formatter';
 import { Badge, TagBadge } from '../../ui/badge';
 import { Card } from '../../ui/card';
-import { Column } from '../../ui/layout';
+import { FactLine } from '../../ui/fact-list';
 import { StatusLine } from '../../ui/records/status-line';
 import { Text } from '../../ui/text';
 import { ReadingBadge } from '../rounds/round-badges';
@@ -26,12 +26,6 @@ export function ParameterCard({ parameter, points, isOnRoute }: ParameterCardPro
   const equipment = useStoredRecord('equipment', parameter.equipmentId);
   const trend = createParameterTrend(parameter, points);
   const lastPoint = points.at(-1);
-  const facts = [
-    { label: t('processCards.parameter.range'), value: formatLimits(parameter, t) },
-    { label: t('processCards.parameter.consequence'), value: parameter.consequence },
-    { label: t('processCards.parameter.response'), value: parameter.response },
-  ].filter(({ value }) => value);
-
   const details = (
     <>
       <StatusLine detail={lastPoint ? formatDateTime(lastPoint.at) : t('processCards.parameter.noReading')}>
@@ -39,12 +33,9 @@ export function ParameterCard({ parameter, points, isOnRoute }: ParameterCardPro
         {lastPoint && <ReadingBadge abnormal={trend.abnormal} drifting={trend.drifting} />}
         {!isOnRoute && <Badge tone="warning" label={t('processCards.parameter.notOnRoute')} />}
       </StatusLine>
-      {facts.map(({ label, value }) => (
-        <Column key={label} gap="none">
-          <Text variant="secondary">{label}</Text>
-          <Text>{value}</Text>
-        </Column>
-      ))}
+      <FactLine label={t('processCards.parameter.range')} value={formatLimits(parameter, t)} />
+      <FactLine label={t('processCards.parameter.consequence')} value={parameter.consequence} />
+      <FactLine label={t('processCards.parameter.response')} value={parameter.response} />
     </>
   );
   if (lastPoint) return <TrendCard trend={trend}>{details}</TrendCard>;

@@ -38,6 +38,7 @@ export function ParameterListField({
         ))}
       </ListCard>
       <Button
+        compact
         variant="tinted"
         icon={Plus}
         label={t('processCards.parameter.add')}

@@ -1,17 +1,15 @@
 import { canEditProcessCards } from '@plant-safety/domain/process-cards/process-card-permissions';
 import type { ProcessCard } from '@plant-safety/domain/process-cards/process-card-schema';
 import { router } from 'expo-router';
-import Archive from 'lucide-react-native/icons/archive';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
 import { useTranslate } from '../../session/use-account';
 import { useCurrentUser, useStoredRecord } from '../../session/use-records';
 import { Badge } from '../../ui/badge';
 import { ChipBar } from '../../ui/chips';
-import { goBack } from '../../ui/navigation';
-import { ArchiveSheet } from '../../ui/records/archive-sheet';
 import { RecordHeading } from '../../ui/records/record-heading';
 import { RecordLoader } from '../../ui/records/record-loader';
+import { useArchiveAction } from '../../ui/records/use-archive-action';
 import { ActionFooter } from '../../ui/screens/action-footer';
 import { Screen } from '../../ui/screens/screen';
 import { ParameterOverview } from './parameter-overview';
@@ -22,18 +20,17 @@ function ProcessCardDetail({ card }: { card: ProcessCard }): ReactElement {
   const area = useStoredRecord('area', card.areaId);
   const canEdit = canEditProcessCards(useCurrentUser()) && card.archivedAt === null;
   const [showsRevisions, setShowsRevisions] = useState(false);
-  const [isArchiving, setIsArchiving] = useState(false);
+  const archiveAction = useArchiveAction({
+    recordType: 'process_card',
+    recordId: card.id,
+    title: t('processCards.archive'),
+    text: t('processCards.archiveText'),
+  });
   const Content = showsRevisions ? RevisionHistory : ParameterOverview;
   const tabOptions = [
     { value: false, label: t('processCards.parameters') },
     { value: true, label: t('processCards.revisions.title') },
   ];
-  const archiveItem = {
-    label: t('processCards.archive'),
-    icon: Archive,
-    isDestructive: true,
-    onPress: () => setIsArchiving(true),
-  };
   const reviseButton = {
     label: t('processCards.revise'),
     icon: Pencil,
@@ -43,7 +40,7 @@ function ProcessCardDetail({ card }: { card: ProcessCard }): ReactElement {
   return (
     <Screen
       title={t('processCards.card')}
-      menuItems={[canEdit && archiveItem]}
+      menuItems={[canEdit && archiveAction.menuItem]}
       footer={canEdit && <ActionFooter buttons={[reviseButton]} />}
     >
       <RecordHeading title={card.name} subtitle={area?.name}>
@@ -57,16 +54,7 @@ function ProcessCardDetail({ card }: { card: ProcessCard }): ReactElement {
       <ChipBar options={tabOptions} value={showsRevisions} onChange={setShowsRevisions} />
       {/* A new revision remounts the content, which repeats its online read. */}
       <Content key={card.version} card={card} />
-      {isArchiving && (
-        <ArchiveSheet
-          recordType="process_card"
-          recordId={card.id}
-          title={t('processCards.archive')}
-          text={t('processCards.archiveText')}
-          onArchived={goBack}
-          onClose={() => setIsArchiving(false)}
-        />
-      )}
+      {archiveAction.sheet}
     </Screen>
   );
 }

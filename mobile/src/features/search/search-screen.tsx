@@ -5,14 +5,13 @@ import { useServices } from '../../services/services-context';
 import { useTranslate } from '../../session/use-account';
 import { CardList } from '../../ui/card-list';
 import { ChipBar } from '../../ui/chips';
-import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
+import { ListToolbar } from '../../ui/list-toolbar';
 import { OnlineListFooter } from '../../ui/records/online-list-states';
 import { Screen } from '../../ui/screens/screen';
 import { SearchField } from '../../ui/search-field';
 import { EmptyState } from '../../ui/states/empty-state';
 import { NoMatchState } from '../../ui/states/error-state';
-import { spacing } from '../../ui/theme';
 import { RecordRow } from './record-row';
 import type { SearchItem, SearchType } from './search-index';
 import { useSearch, type SearchResults } from './use-search';
@@ -93,7 +92,7 @@ export function SearchScreen(): ReactElement {
     }));
   return (
     <Screen title={t('common.search')} isScrollable={false}>
-      <Column style={{ paddingHorizontal: spacing.lg, paddingBottom: spacing.md }}>
+      <ListToolbar>
         <SearchField placeholder={t('search.placeholder')} value={text} onChange={setText} autoFocus />
         {query !== '' && typeOptions.length > 0 && (
           <ChipBar
@@ -102,7 +101,7 @@ export function SearchScreen(): ReactElement {
             onChange={setSelectedType}
           />
         )}
-      </Column>
+      </ListToolbar>
       <keyboard.AvoidingView style={{ flex: 1 }}>
         {query === '' ? (
           <EmptyState icon={Search} title={t('search.promptTitle')} text={t('search.promptText')} />

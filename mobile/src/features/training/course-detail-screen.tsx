@@ -2,28 +2,27 @@ import { formatDecimal } from '@plant-safety/domain/numbers/decimal-text';
 import type { Course } from '@plant-safety/domain/training/course-schema';
 import { canEditCourses, canReadTrainingProgress } from '@plant-safety/domain/training/training-permissions';
 import { router } from 'expo-router';
-import Archive from 'lucide-react-native/icons/archive';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import FileText from 'lucide-react-native/icons/file-text';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslate } from '../../session/use-account';
 import { useCurrentUser } from '../../session/use-records';
 import { Badge } from '../../ui/badge';
 import { ListCard } from '../../ui/card';
 import { IconTile } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
-import { goBack } from '../../ui/navigation';
+import { ListSection } from '../../ui/list-section';
 import { Notice } from '../../ui/notice';
-import { ArchiveSheet } from '../../ui/records/archive-sheet';
 import { RecordHeading } from '../../ui/records/record-heading';
 import { RecordLoader } from '../../ui/records/record-loader';
+import { useArchiveAction } from '../../ui/records/use-archive-action';
 import { Screen } from '../../ui/screens/screen';
 import { Section } from '../../ui/section';
+import { StatisticCard } from '../../ui/statistic-card';
 import { MaterialText } from './material-text';
 import { QuizFooter } from './quiz-footer';
-import { StatisticCard } from './statistic-card';
 import { TRAINING_TONES, TrainingStateBadge } from './training-badges';
 import { getCoursePath, openCourseProgress, openMyTrainingRecord } from './training-navigation';
 import { AttemptRow } from './training-rows';
@@ -59,18 +58,18 @@ function MaterialSection({ course }: { course: Course }): ReactElement | null {
   );
 }
 
-function AttemptSection({ courseId }: { courseId: string }): ReactElement | null {
+function AttemptSection({ courseId }: { courseId: string }): ReactElement {
   const t = useTranslate();
   const records = useMyTrainingRecords().filter((record) => record.courseId === courseId);
-  if (records.length === 0) return null;
   return (
-    <Section title={t('training.detail.attempts')} link={{ label: t('common.seeAll'), onPress: openMyTrainingRecord }}>
-      <ListCard>
-        {records.slice(0, MAX_LISTED_ATTEMPT_COUNT).map((record) => (
-          <AttemptRow key={record.id} record={record} />
-        ))}
-      </ListCard>
-    </Section>
+    <ListSection
+      title={t('training.detail.attempts')}
+      link={{ label: t('common.seeAll'), onPress: openMyTrainingRecord }}
+    >
+      {records.slice(0, MAX_LISTED_ATTEMPT_COUNT).map((record) => (
+        <AttemptRow key={record.id} record={record} />
+      ))}
+    </ListSection>
   );
 }
 
@@ -78,16 +77,16 @@ function CourseDetail({ course }: { course: Course }): ReactElement {
   const t = useTranslate();
   const user = useCurrentUser();
   const status = useMyCourses().find((myCourse) => myCourse.course.id === course.id);
-  const [isArchiveSheetOpen, setIsArchiveSheetOpen] = useState(false);
+  const archiveAction = useArchiveAction({
+    recordType: 'course',
+    recordId: course.id,
+    title: t('training.detail.archive'),
+    text: t('training.detail.archiveText'),
+  });
   const isArchived = course.archivedAt !== null;
   const editorMenuItems = [
     { label: t('training.editor.edit'), icon: Pencil, onPress: () => router.push(getCoursePath(course.id, 'edit')) },
-    {
-      label: t('training.detail.archive'),
-      icon: Archive,
-      isDestructive: true,
-      onPress: () => setIsArchiveSheetOpen(true),
-    },
+    archiveAction.menuItem,
   ];
   return (
     <Screen
@@ -126,16 +125,7 @@ function CourseDetail({ course }: { course: Course }): ReactElement {
       )}
       <MaterialSection course={course} />
       <AttemptSection courseId={course.id} />
-      {isArchiveSheetOpen && (
-        <ArchiveSheet
-          recordType="course"
-          recordId={course.id}
-          title={t('training.detail.archive')}
-          text={t('training.detail.archiveText')}
-          onArchived={goBack}
-          onClose={() => setIsArchiveSheetOpen(false)}
-        />
-      )}
+      {archiveAction.sheet}
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import { countAssignments } from '@plant-safety/domain/training/training-progres
 import type { TrainingStatus } from '@plant-safety/domain/training/training-status';
 import type { ReactElement } from 'react';
 import { useTranslate } from '../../session/use-account';
-import { StatisticCard } from './statistic-card';
+import { StatisticCard } from '../../ui/statistic-card';
 
 export function LearnerSummary({
   classHours,

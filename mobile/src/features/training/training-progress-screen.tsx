@@ -1,4 +1,3 @@
-import { normalizeSearchText } from '@plant-safety/domain/search/search-text';
 import { canReadTrainingProgress } from '@plant-safety/domain/training/training-permissions';
 import type { TrainingCompletion, TrainingCounts } from '@plant-safety/domain/training/training-progress';
 import { useLocalSearchParams } from 'expo-router';
@@ -11,9 +10,11 @@ import { CardList } from '../../ui/card-list';
 import { ChipBar } from '../../ui/chips';
 import { compareNames } from '../../ui/compare-text';
 import { Column } from '../../ui/layout';
+import { ListToolbar } from '../../ui/list-toolbar';
 import { RoleGuard } from '../../ui/screens/role-guard';
 import { Screen } from '../../ui/screens/screen';
 import { SearchField } from '../../ui/search-field';
+import { filterBySearch } from '../../ui/search-filter';
 import { NoMatchState } from '../../ui/states/error-state';
 import { spacing } from '../../ui/theme';
 import { AreaChipBar } from '../areas/area-chip-bar';
@@ -45,10 +46,8 @@ function TrainingProgress(): ReactElement {
   const isByCourse = grouping === 'courses';
   const getName = (id: string): string => (isByCourse ? courseTable.get(id)?.title : userTable.get(id)?.name) ?? '';
   const openGroup = isByCourse ? openCourseProgress : openLearnerProgress;
-  const groups = (query.data?.[grouping] ?? [])
-    .map((group) => ({ ...group, name: getName(group.id) }))
-    .filter(({ name }) => normalizeSearchText(name).includes(normalizeSearchText(search)))
-    .sort(compareGroups);
+  const allGroups = (query.data?.[grouping] ?? []).map((group) => ({ ...group, name: getName(group.id) }));
+  const groups = filterBySearch(allGroups, search, ({ name }) => [name]).sort(compareGroups);
 
   const header = (
     <Column style={{ paddingBottom: spacing.md }}>
@@ -62,10 +61,10 @@ function TrainingProgress(): ReactElement {
   );
   return (
     <Screen title={t('training.progress.title')} isScrollable={false}>
-      <Column style={{ paddingHorizontal: spacing.lg, paddingBottom: spacing.md }}>
+      <ListToolbar>
         <SearchField placeholder={t('common.search')} value={search} onChange={setSearch} />
         <AreaChipBar value={areaId} onChange={setAreaId} />
-      </Column>
+      </ListToolbar>
       <CardList
         key={grouping}
         items={groups}

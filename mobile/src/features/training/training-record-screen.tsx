@@ -1,13 +1,10 @@
+import { compareInstants } from '@plant-safety/domain/time/instant';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslate } from '../../session/use-account';
-import { useSession } from '../../session/use-session';
-import { Button } from '../../ui/button';
-import { CardList } from '../../ui/card-list';
 import { Column } from '../../ui/layout';
 import { RECORD_ICONS } from '../../ui/records/record-icons';
-import { Screen } from '../../ui/screens/screen';
-import { EmptyState } from '../../ui/states/empty-state';
+import { RecordListScreen } from '../../ui/records/record-list-screen';
 import { spacing } from '../../ui/theme';
 import { LearnerSummary } from './learner-summary';
 import { TrainingRecordRow } from './training-rows';
@@ -15,8 +12,7 @@ import { useMyClassHours, useMyCourses, useMyTrainingRecords } from './use-train
 
 export function TrainingRecordScreen(): ReactElement {
   const t = useTranslate();
-  const { engine } = useSession();
-  const records = useMyTrainingRecords();
+  const hasRecords = useMyTrainingRecords().length > 0;
   const classHours = useMyClassHours();
   const myCourses = useMyCourses();
   const summary = (
@@ -24,26 +20,21 @@ export function TrainingRecordScreen(): ReactElement {
       <LearnerSummary classHours={classHours} statuses={myCourses} />
     </Column>
   );
-  const emptyState = (
-    <EmptyState
-      icon={RECORD_ICONS.training_record}
-      title={t('common.nothingYet')}
-      text={t('training.record.emptyText')}
-    >
-      <Button label={t('training.record.openCourses')} onPress={() => router.dismissTo('/courses')} />
-    </EmptyState>
-  );
   return (
-    <Screen title={t('training.record.title')} isScrollable={false}>
-      <CardList
-        items={records}
-        getKey={(record) => record.id}
-        renderRow={(record) => <TrainingRecordRow record={record} />}
-        getSectionTitle={() => t('training.record.attempts')}
-        header={records.length > 0 ? summary : undefined}
-        emptyState={emptyState}
-        onRefresh={() => engine.synchronize()}
-      />
-    </Screen>
+    <RecordListScreen
+      title={t('training.record.title')}
+      recordType="training_record"
+      views={[{ key: 'all', label: t('common.all'), matches: () => true }]}
+      compareRecords={(first, second) => compareInstants(second.at, first.at)}
+      searchPlaceholder={t('training.searchPlaceholder')}
+      getSearchTexts={(record) => [record.courseTitle]}
+      getTime={(record) => record.at}
+      getSectionTitle={() => t('training.record.attempts')}
+      listHeader={hasRecords ? summary : undefined}
+      renderRow={(record) => <TrainingRecordRow record={record} />}
+      emptyIcon={RECORD_ICONS.training_record}
+      emptyText={t('training.record.emptyText')}
+      emptyAction={{ label: t('training.record.openCourses'), onPress: () => router.dismissTo('/courses') }}
+    />
   );
 }

@@ -2,7 +2,7 @@ import CameraOff from 'lucide-react-native/icons/camera-off';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
 import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, View } from 'react-native';
 import { useServices } from '../../services/services-context';
 import { useTranslate } from '../../session/use-account';
 import { Button, IconButton } from '../button';
@@ -21,6 +21,7 @@ export function CameraFrame({ renderView }: { renderView(isTorchOn: boolean): Re
     if (status === 'undetermined') void requestPermission();
   });
   useEffect(() => requestInitialPermission(), []);
+  useEffect(() => Keyboard.dismiss(), []);
 
   if (status !== 'granted') {
     return (

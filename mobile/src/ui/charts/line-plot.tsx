@@ -1,4 +1,5 @@
 import { formatDecimal } from '@plant-safety/domain/numbers/decimal-text';
+import { curveLinear } from 'd3-shape';
 import { useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ReduceMotion } from 'react-native-reanimated';
@@ -55,6 +56,7 @@ function SeriesLayer({ values, range, width, onTouchIndexChange, children }: Ser
         width={width}
         height={PLOT_HEIGHT + LIBRARY_AXIS_HEIGHT}
         yGutter={GUTTER}
+        shape={curveLinear}
       >
         {children}
       </LineChart>

@@ -1,9 +1,11 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import type { PropsWithChildren, ReactElement } from 'react';
+import { createContext, use, useEffect, useRef, type PropsWithChildren, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { Icon } from '../icon';
 import { Column, Row } from '../layout';
 import { TextLink, type TextLinkProps } from '../section';
 import { Text } from '../text';
+import { spacing } from '../theme';
 
 export interface FieldFrameProps {
   label: string;
@@ -35,15 +37,28 @@ export function bindField<Value>({ state, handleChange }: FormField<Value>): Fie
   };
 }
 
+/** The mounted errors of the enclosing form. */
+export const ErrorViewsContext = createContext<Set<View> | null>(null);
+
 export function FieldError({ error }: { error?: string | null }): ReactElement | null {
+  const errorViews = use(ErrorViewsContext);
+  const viewRef = useRef<View>(null);
+
+  useEffect(() => {
+    const view = viewRef.current;
+    if (!view || !errorViews) return undefined;
+    errorViews.add(view);
+    return () => void errorViews.delete(view);
+  }, [error, errorViews]);
+
   if (!error) return null;
   return (
-    <Row role="alert" align="flex-start">
+    <View ref={viewRef} role="alert" style={{ flexDirection: 'row', gap: spacing.sm }}>
       <Icon icon={CircleAlert} size={19} color="danger" />
       <Text variant="secondary" color="danger">
         {error}
       </Text>
-    </Row>
+    </View>
   );
 }
 

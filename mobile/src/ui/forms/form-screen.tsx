@@ -1,10 +1,12 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import type { ScrollView } from 'react-native';
 import { useTranslate } from '../../session/use-account';
 import { Button } from '../button';
 import { Screen, ScreenFooter, type ScreenProps } from '../screens/screen';
-import { ConfirmSheet } from '../sheets/confirm-sheet';
+import { DiscardSheet } from './discard-sheet';
+import { FormContent } from './form-content';
 import type { FormController } from './use-schema-form';
 
 interface FormScreenProps extends ScreenProps {
@@ -22,6 +24,7 @@ export function FormScreen({
 }: PropsWithChildren<FormScreenProps>): ReactElement {
   const t = useTranslate();
   const navigation = useNavigation();
+  const [scrollView, setScrollView] = useState<ScrollView | null>(null);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(controller.hasChanges, ({ data: { action } }) => {
@@ -45,18 +48,12 @@ export function FormScreen({
     </ScreenFooter>
   );
   return (
-    <Screen headerKind="close" footer={footer} {...screenProps}>
-      {children}
+    <Screen headerKind="close" footer={footer} scrollRef={setScrollView} {...screenProps}>
+      <FormContent controller={controller} scrollView={scrollView}>
+        {children}
+      </FormContent>
       {blockedAction && (
-        <ConfirmSheet
-          title={t('common.unsaved.title')}
-          text={t('common.unsaved.text')}
-          confirmLabel={t('common.discard')}
-          cancelLabel={t('common.unsaved.keepEditing')}
-          isDestructive
-          onConfirm={() => discardChanges(blockedAction)}
-          onClose={() => setBlockedAction(null)}
-        />
+        <DiscardSheet onConfirm={() => discardChanges(blockedAction)} onClose={() => setBlockedAction(null)} />
       )}
     </Screen>
   );

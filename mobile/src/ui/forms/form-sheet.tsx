@@ -1,9 +1,11 @@
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import type { ScrollView } from 'react-native';
 import { useTranslate } from '../../session/use-account';
 import { Button } from '../button';
 import { Row } from '../layout';
 import { Sheet } from '../sheets/sheet';
 import { Text } from '../text';
+import { FormContent } from './form-content';
 import type { FormController } from './use-schema-form';
 
 export interface FormSheetProps {
@@ -24,6 +26,7 @@ export function FormSheet({
   children,
 }: PropsWithChildren<FormSheetProps>): ReactElement {
   const t = useTranslate();
+  const [scrollView, setScrollView] = useState<ScrollView | null>(null);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   function discardChanges(): void {
@@ -55,8 +58,15 @@ export function FormSheet({
     />
   );
   return (
-    <Sheet title={title} footer={footer} onClose={controller.hasChanges ? () => setIsConfirmingDiscard(true) : onClose}>
-      {children}
+    <Sheet
+      title={title}
+      footer={footer}
+      scrollRef={setScrollView}
+      onClose={controller.hasChanges ? () => setIsConfirmingDiscard(true) : onClose}
+    >
+      <FormContent controller={controller} scrollView={scrollView}>
+        {children}
+      </FormContent>
     </Sheet>
   );
 }

@@ -33,9 +33,15 @@ export interface FormController {
   submit(): Promise<void>;
   isSubmitting: boolean;
   hasChanges: boolean;
+  /** The number of submissions that have failed. */
+  failureCount: number;
+  /** A `stale` draft is based on an earlier `version` of its record, so the server rejects it. */
+  draftStatus: 'none' | 'restored' | 'stale';
   /** True from the start of `onSubmit` until it fails, so that it can navigate away without a confirmation. */
   isSaved(): boolean;
   discardDraft(): void;
+  /** Replaces the draft with the current `defaultValues`. */
+  resetValues(): void;
 }
 
 interface SchemaFormOptions<Values, Input> {
@@ -51,6 +57,15 @@ interface SchemaFormOptions<Values, Input> {
   onSubmit(input: Input): Promise<unknown>;
 }
 
+function getVersion(values: object): unknown {
+  return 'version' in values ? values.version : undefined;
+}
+
+function getDraftStatus(draft: object | undefined, defaultValues: object): FormController['draftStatus'] {
+  if (!draft) return 'none';
+  return getVersion(draft) === getVersion(defaultValues) ? 'restored' : 'stale';
+}
+
 /** Validates at the first submission and at each later change. A failure never clears the values. */
 export function useSchemaForm<Values extends object, Input>(
   options: SchemaFormOptions<Values, Input>,
@@ -59,8 +74,9 @@ export function useSchemaForm<Values extends object, Input>(
   const t = useTranslate();
   const language = useAccount((account) => account.language);
   const drafts = use(SessionContext)?.drafts;
-  const [draft] = useState(() => (draftKey ? drafts?.findDraft<Partial<Values>>(draftKey) : undefined));
-  const [initialValues] = useState<Values>({ ...options.defaultValues, ...draft });
+  const [draft, setDraft] = useState(() => (draftKey ? drafts?.findDraft<Partial<Values>>(draftKey) : undefined));
+  const [initialValues, setInitialValues] = useState<Values>({ ...options.defaultValues, ...draft });
+  const [failureCount, setFailureCount] = useState(0);
   const isSavedRef = useRef(false);
   const rejectionRef = useRef<{ values: Values; messages: FieldMessages }>(null);
 
@@ -92,12 +108,22 @@ export function useSchemaForm<Values extends object, Input>(
     if (draftKey) void drafts?.deleteDraft(draftKey);
   }
 
+  function resetValues(): void {
+    setDraft(undefined);
+    setInitialValues(options.defaultValues);
+    form.reset(options.defaultValues);
+    discardDraft();
+  }
+
   const submission = useAction(async () => {
     rejectionRef.current = null;
     await form.handleSubmit();
     const { values } = form.state;
     const result = schema.safeParse(toInput(values));
-    if (!result.success) return showErrorToast(t('validation.checkFields'));
+    if (!result.success) {
+      setFailureCount((count) => count + 1);
+      return showErrorToast(t('validation.checkFields'));
+    }
     try {
       isSavedRef.current = true;
       await onSubmit(result.data);
@@ -107,6 +133,7 @@ export function useSchemaForm<Values extends object, Input>(
       const messages = getErrorMessages(error, fieldsByErrorCode, language);
       rejectionRef.current = { values, messages };
       await form.validate('change');
+      setFailureCount((count) => count + 1);
       if (!Object.keys(messages).some((fieldName) => fieldName in values)) throw error;
     }
   });
@@ -115,8 +142,11 @@ export function useSchemaForm<Values extends object, Input>(
     submit: submission.run,
     isSubmitting: submission.isRunning,
     hasChanges: hasEdits || draft !== undefined,
+    failureCount,
+    draftStatus: getDraftStatus(draft, options.defaultValues),
     isSaved: () => isSavedRef.current,
     discardDraft,
+    resetValues,
   };
   return { form, controller };
 }

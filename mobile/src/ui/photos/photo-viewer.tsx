@@ -61,7 +61,7 @@ export function PhotoViewer({ urls, initialIndex = 0, onRemove, onClose }: Photo
           <Row justify="space-between" style={[styles.toolbar, { bottom: insets.bottom + spacing.lg }]}>
             <IconButton
               icon={ChevronLeft}
-              label={t('common.previous')}
+              label={t('camera.previousPhoto')}
               disabled={index === 0}
               onPress={() => setIndex(index - 1)}
               {...BUTTON_COLORS}
@@ -71,7 +71,7 @@ export function PhotoViewer({ urls, initialIndex = 0, onRemove, onClose }: Photo
             </Text>
             <IconButton
               icon={ChevronRight}
-              label={t('common.next')}
+              label={t('camera.nextPhoto')}
               disabled={index === urls.length - 1}
               onPress={() => setIndex(index + 1)}
               {...BUTTON_COLORS}

@@ -8,7 +8,7 @@ import { showSuccessToast } from '../toast';
 interface ArchiveSheetProps extends RecordReference {
   title: string;
   text: string;
-  onArchived(): void;
+  onArchived?(): void;
   onClose(): void;
 }
 
@@ -18,7 +18,7 @@ export function ArchiveSheet({ recordType, recordId, onArchived, ...sheetProps }
 
   async function archiveRecord(): Promise<void> {
     await runOnlineCommand({ path: `${getRecordPath(recordType, recordId)}/archive` });
-    onArchived();
+    onArchived?.();
     showSuccessToast(t('common.archived'));
   }
 

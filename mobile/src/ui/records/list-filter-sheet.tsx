@@ -4,10 +4,12 @@ import type { ReactElement } from 'react';
 import { useTranslate } from '../../session/use-account';
 import { useStoredRecords } from '../../session/use-records';
 import { Button } from '../button';
+import { compareNames } from '../compare-text';
 import { DateField } from '../forms/date-time-fields';
 import { SelectField } from '../forms/select-field';
 import { Row } from '../layout';
 import { Sheet } from '../sheets/sheet';
+import { Text } from '../text';
 
 export interface ListFilters {
   areaId: string | null;
@@ -21,13 +23,23 @@ interface ListFilterSheetProps {
   filters: ListFilters;
   hasArea: boolean;
   hasDates: boolean;
+  timeLabel?: string;
   onChange(filters: ListFilters): void;
   onClose(): void;
 }
 
-export function ListFilterSheet({ filters, hasArea, hasDates, onChange, onClose }: ListFilterSheetProps): ReactElement {
+export function ListFilterSheet({
+  filters,
+  hasArea,
+  hasDates,
+  timeLabel,
+  onChange,
+  onClose,
+}: ListFilterSheetProps): ReactElement {
   const t = useTranslate();
-  const areaOptions = useStoredRecords('area').map(({ id, name }) => ({ value: id, label: name }));
+  const areaOptions = [...useStoredRecords('area')]
+    .sort(compareNames)
+    .map(({ id, name }) => ({ value: id, label: name }));
   const isPeriodReversed = filters.from !== null && filters.to !== null && filters.to < filters.from;
   const footer = (
     <Row>
@@ -50,6 +62,11 @@ export function ListFilterSheet({ filters, hasArea, hasDates, onChange, onClose 
       )}
       {hasDates && (
         <>
+          {timeLabel ? (
+            <Text role="heading" variant="heading">
+              {timeLabel}
+            </Text>
+          ) : null}
           <DateField
             label={t('common.filters.from')}
             isOptional

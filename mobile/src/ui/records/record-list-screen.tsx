@@ -13,14 +13,13 @@ import { CardList } from '../card-list';
 import { ChipBar } from '../chips';
 import { FloatingButton } from '../floating-button';
 import type { IconComponent } from '../icon';
-import { Column } from '../layout';
+import { ListToolbar } from '../list-toolbar';
 import { Notice } from '../notice';
 import { Screen, type ScreenProps } from '../screens/screen';
 import { SearchField } from '../search-field';
 import { EmptyState } from '../states/empty-state';
 import { NoMatchState } from '../states/error-state';
 import { joinFacts } from '../text';
-import { spacing } from '../theme';
 import { EMPTY_FILTERS, ListFilterSheet, type ListFilters } from './list-filter-sheet';
 import { OnlineListFooter, OnlineListPlaceholder } from './online-list-states';
 import { useRecordList, type RecordListOptions } from './use-record-list';
@@ -32,19 +31,25 @@ interface RecordListScreenProps<Type extends RecordType>
   getSectionTitle?(record: RecordsByType[Type]): string;
   listHeader?: ReactElement;
   emptyIcon: IconComponent;
+  /** Shown while the module has no record at all. */
   emptyText: string;
+  /** Replaces the default text of an empty view, by the view's key. */
+  emptyViewTexts?: Record<string, string>;
+  /** Names the time that the date filters apply to, where it is not the record's own. */
+  timeLabel?: string;
   /** False when the user's role cannot create a record. */
   createAction?: ButtonProps | false;
   /** A second button of the empty state. */
   emptyAction?: ButtonProps | false;
 }
 
-function useFilterSummary({ areaId, from, to }: ListFilters): string {
+function useFilterSummary({ areaId, from, to }: ListFilters, timeLabel?: string): string {
   const t = useTranslate();
   const { formatDate } = useTimeFormatter();
   const area = useStoredRecord('area', areaId);
   return joinFacts(
     area?.name,
+    (from ?? to) && timeLabel,
     from && t('common.filters.fromDate', { date: formatDate(from) }),
     to && t('common.filters.toDate', { date: formatDate(to) }),
   );
@@ -64,7 +69,11 @@ export function RecordListScreen<Type extends RecordType>(
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
   const view = views.find(({ key }) => key === viewKey) ?? views[0];
   const { records, storedMatches, history } = useRecordList(props, view, search, filters);
-  const filterSummary = useFilterSummary(filters);
+  const filterSummary = useFilterSummary(filters, props.timeLabel);
+  const isFiltered = search !== '' || filterSummary !== '';
+  const isModuleEmpty = !isFiltered && storedMatches.length === 0 && records.length === 0;
+  // Another view can have records on the server although none is stored.
+  const hasViewChips = views.length > 1 && (!isModuleEmpty || views.slice(1).some(({ historyQuery }) => historyQuery));
 
   const viewOptions = views.map(({ key, label, matches, historyQuery }) => {
     const recordCount = historyQuery ? 0 : storedMatches.filter(matches).length;
@@ -77,9 +86,11 @@ export function RecordListScreen<Type extends RecordType>(
   }
 
   function renderEmptyState(): ReactElement {
-    if (search || filterSummary) return <NoMatchState />;
+    if (isFiltered) return <NoMatchState />;
+    const viewText = view && (props.emptyViewTexts?.[view.key] ?? t('common.emptyView', { view: view.label }));
+    const text = isModuleEmpty || views.length === 1 ? props.emptyText : viewText;
     return (
-      <EmptyState icon={props.emptyIcon} title={t('common.nothingYet')} text={props.emptyText}>
+      <EmptyState icon={props.emptyIcon} title={t('common.nothingYet')} text={text}>
         {createAction && <Button icon={Plus} {...createAction} />}
         {emptyAction && <Button variant="secondary" {...emptyAction} />}
       </EmptyState>
@@ -87,7 +98,7 @@ export function RecordListScreen<Type extends RecordType>(
   }
 
   const openFilters = (): void => setIsFilterSheetOpen(true);
-  const filterButton = (getAreaId ?? getTime) && (
+  const filterButton = !isModuleEmpty && (getAreaId ?? getTime) && (
     <IconButton icon={SlidersHorizontal} label={t('common.filters.title')} onPress={openFilters} />
   );
   return (
@@ -98,13 +109,13 @@ export function RecordListScreen<Type extends RecordType>(
       menuItems={menuItems}
       isScrollable={false}
     >
-      <Column style={{ paddingHorizontal: spacing.lg, paddingBottom: spacing.md }}>
-        <SearchField placeholder={props.searchPlaceholder} value={search} onChange={setSearch} />
-        {views.length > 1 && <ChipBar options={viewOptions} value={view?.key} onChange={setViewKey} />}
+      <ListToolbar>
+        {!isModuleEmpty && <SearchField placeholder={props.searchPlaceholder} value={search} onChange={setSearch} />}
+        {hasViewChips && <ChipBar options={viewOptions} value={view?.key} onChange={setViewKey} />}
         {filterSummary !== '' && (
           <Notice tone="brand" icon={SlidersHorizontal} title={filterSummary} onPress={openFilters} />
         )}
-      </Column>
+      </ListToolbar>
       <CardList
         key={view?.key}
         items={records}
@@ -123,6 +134,7 @@ export function RecordListScreen<Type extends RecordType>(
           filters={filters}
           hasArea={Boolean(getAreaId)}
           hasDates={Boolean(getTime)}
+          timeLabel={props.timeLabel}
           onChange={setFilters}
           onClose={() => setIsFilterSheetOpen(false)}
         />

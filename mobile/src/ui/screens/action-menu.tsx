@@ -1,5 +1,6 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
-import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslate } from '../../session/use-account';
 import { ListCard } from '../card';
@@ -24,8 +25,20 @@ interface ActionMenuProps {
 export function ActionMenu({ items, onSelect, onClose }: ActionMenuProps): ReactElement {
   const t = useTranslate();
   const styles = useStyles();
+  const isFocused = useIsFocused();
   const { top } = useSafeAreaInsets();
   useEffect(() => Keyboard.dismiss(), []);
+
+  // Android's back button closes the menu instead of leaving the screen.
+  useEffect(() => {
+    if (Platform.OS !== 'android' || !isFocused) return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isFocused, onClose]);
+
   return (
     <View accessibilityViewIsModal style={StyleSheet.absoluteFill}>
       <Pressable role="button" aria-label={t('common.close')} style={styles.backdrop} onPress={onClose} />

@@ -34,7 +34,7 @@ export function ScreenHeader({
               {overline}
             </Text>
           ) : null}
-          <Text role="heading" variant="largeTitle" numberOfLines={1}>
+          <Text role="heading" variant="largeTitle" maxFontSizeMultiplier={1} numberOfLines={1}>
             {title}
           </Text>
         </Column>

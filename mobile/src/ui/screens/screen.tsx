@@ -1,6 +1,14 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { createContext, use, useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import {
+  createContext,
+  use,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+  type RefCallback,
+} from 'react';
+import { View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '../../services/services-context';
 import { useTranslate } from '../../session/use-account';
@@ -22,6 +30,7 @@ export interface ScreenProps extends ScreenHeaderProps {
   footer?: ReactNode;
   /** False for content that scrolls by itself, such as a virtualized list. It then has no padding. */
   isScrollable?: boolean;
+  scrollRef?: RefCallback<ScrollView>;
 }
 
 export function Screen({
@@ -29,6 +38,7 @@ export function Screen({
   menuItems = [],
   footer,
   isScrollable = true,
+  scrollRef,
   children,
   ...headerProps
 }: PropsWithChildren<ScreenProps>): ReactElement {
@@ -54,6 +64,7 @@ export function Screen({
       {use(ScreenBannerContext)}
       {isScrollable ? (
         <keyboard.ScrollView
+          ref={scrollRef}
           style={styles.body}
           contentContainerStyle={[styles.content, { paddingBottom: spacing.xxl + insets.bottom }]}
           keyboardShouldPersistTaps="handled"

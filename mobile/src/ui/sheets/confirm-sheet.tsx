@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 import { useTranslate } from '../../session/use-account';
 import { Button } from '../button';
 import { Text } from '../text';
@@ -25,6 +26,7 @@ export function ConfirmSheet({
   onClose,
 }: ConfirmSheetProps): ReactElement {
   const t = useTranslate();
+  useEffect(() => Keyboard.dismiss(), []);
 
   async function confirmAndClose(): Promise<void> {
     await onConfirm();

@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode, RefCallback } from 'react';
 import { Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '../../services/services-context';
@@ -18,14 +18,19 @@ export interface SheetProps {
   footer?: ReactNode;
   /** False for a virtualized list. The sheet then has its full height, and no padding. */
   isScrollable?: boolean;
+  scrollRef?: RefCallback<ScrollView>;
 }
 
-/** A bottom sheet, visible while it is mounted. */
+/**
+ * A bottom sheet, visible while it is mounted.
+ * Close a nested one before its parent: iOS dismisses one modal at a time.
+ */
 export function Sheet({
   title,
   onClose,
   footer,
   isScrollable = true,
+  scrollRef,
   children,
 }: PropsWithChildren<SheetProps>): ReactElement {
   const t = useTranslate();
@@ -61,7 +66,12 @@ export function Sheet({
             <IconButton icon={X} label={t('common.close')} onPress={onClose} />
           </Row>
           {isScrollable ? (
-            <ScrollView tabIndex={0} contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+            <ScrollView
+              ref={scrollRef}
+              tabIndex={0}
+              contentContainerStyle={styles.content}
+              keyboardShouldPersistTaps="handled"
+            >
               {children}
             </ScrollView>
           ) : (

@@ -1,33 +1,32 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { useTranslate } from '../../session/use-account';
-import { Button } from '../../ui/button';
-import { Column, Row } from '../../ui/layout';
-import { joinFacts, Text } from '../../ui/text';
-import { createThemedStyles, radius, spacing } from '../../ui/theme';
+import { Button } from './button';
+import { Column, Row } from './layout';
+import { Text } from './text';
+import { createThemedStyles, radius, spacing } from './theme';
 
-interface NextTaskCardProps {
+interface TaskCardProps {
   title: string;
-  deadlineText?: string | null;
+  overline: string;
   detail?: string | null;
   actionLabel: string;
   onPress(): void;
 }
 
-export function NextTaskCard({
+/** The most prominent card of a screen: one task and the button that opens it. */
+export function TaskCard({
   title,
-  deadlineText,
+  overline,
   detail,
   actionLabel,
   onPress,
   children,
-}: PropsWithChildren<NextTaskCardProps>): ReactElement {
-  const t = useTranslate();
+}: PropsWithChildren<TaskCardProps>): ReactElement {
   const styles = useStyles();
   return (
     <Column style={styles.card}>
       <Row wrap justify="space-between" style={styles.overline}>
         <Text variant="secondary" color="onHeroSecondary">
-          {joinFacts(t('home.nextUp'), deadlineText)}
+          {overline}
         </Text>
         <Text variant="secondary" color="onHeroSecondary">
           {detail}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Card } from '../../ui/card';
-import { Column, Row } from '../../ui/layout';
-import { Text } from '../../ui/text';
+import { Card } from './card';
+import { Column, Row } from './layout';
+import { Text } from './text';
 
 /** A few labelled numbers side by side. */
 export function StatisticCard({
