@@ -54,10 +54,13 @@ describe('typed gas values', () => {
     expect(await screen.findByText(expectedError)).toBeOnTheScreen();
   });
 
-  test('a reading ages while it waits in the sheet', async () => {
-    await openPermit(await createPendingPermit(plant));
+  test('a test is as old as its oldest reading', async () => {
+    await openPermit(await createPendingPermit(plant, { type: 'confined_space' }));
     await enterGasTest('0');
+    await enterText('Oxygen', '20.9');
+    await enterText('Hydrogen sulfide', '0');
     server.clock.advanceTime(31 * MINUTE_MS);
+    await enterText('Flammable gas', '0.1');
     await pressControl('Save test');
     await waitForAbsence(() => screen.queryByText('Save test'));
 
@@ -67,6 +70,14 @@ describe('typed gas values', () => {
 });
 
 describe('offline', () => {
+  test('an active permit warns that a suspension cannot arrive', async () => {
+    const phone = await openPermit(await createActivePermit(plant));
+
+    phone.setOnline(false);
+
+    expect(await screen.findByText("A stop order can't reach this phone")).toBeVisible();
+  });
+
   test('a failed gas test stops both permits of a pair at once', async () => {
     const phone = await openPermit(await createActivePermit(plant, { insideVessel: true }));
     phone.setOnline(false);
@@ -148,5 +159,5 @@ test("an approver releases another member's suspension", async () => {
   await pressControl('Release');
   await pressControl('Release');
 
-  expect(await screen.findByText('Waiting for Li Wei')).toBeVisible();
+  expect(await screen.findByText('No work until Li Wei resumes it')).toBeVisible();
 });

@@ -18,11 +18,40 @@ async function enterLiftingWork() {
   return phone;
 }
 
+/** Fills the first two steps for hot work inside a vessel. */
+async function openVesselSafetyStep() {
+  const equipment = await plant.addEquipment();
+  await launchApp(server, { user: plant.worker, url: `/permits/new?equipmentId=${equipment.id}&description=Weld` });
+  await pressControl('Hot work', 'radio');
+  await pressControl('In a hazardous area', 'radio');
+  await pressControl(/^Inside a vessel/, 'checkbox');
+  await pressControl('Next');
+  await chooseOption('Attendant', /Wang Fang/);
+  await pressControl('Next');
+}
+
 test('a draft is saved without an attendant', async () => {
   await enterLiftingWork();
   await pressControl('Save draft');
 
   expect(await screen.findByText('Lifting · Grade 2')).toBeVisible();
+});
+
+test('a draft without an attendant offers the editor as its next step', async () => {
+  const { id } = await createDraftPermit(plant, { attendantId: null });
+  await launchApp(server, { user: plant.worker, url: `/permits/${id}` });
+
+  expect(await screen.findByRole('button', { name: 'Edit draft' })).toBeVisible();
+});
+
+test('the pre-filled location follows the choice of other equipment', async () => {
+  const pump = await plant.addEquipment();
+  await plant.addEquipment({ tag: 'T-302', name: 'Methanol tank' });
+  await launchApp(server, { user: plant.worker, url: `/permits/new?equipmentId=${pump.id}` });
+
+  await chooseOption('Equipment', /T-302/);
+
+  expect(await screen.findByDisplayValue('T-302 Methanol tank')).toBeVisible();
 });
 
 test('the people step asks for an attendant', async () => {
@@ -70,17 +99,22 @@ test('a copy has no checks, tests or approvals', async () => {
 });
 
 test('one form submits both permits of hot work inside a vessel', async () => {
-  const equipment = await plant.addEquipment();
-  await launchApp(server, { user: plant.worker, url: `/permits/new?equipmentId=${equipment.id}&description=Weld` });
-  await pressControl('Hot work', 'radio');
-  await pressControl('In a hazardous area', 'radio');
-  await pressControl(/^Inside a vessel/, 'checkbox');
-  await pressControl('Next');
-  await chooseOption('Attendant', /Wang Fang/);
-  await pressControl('Next');
+  await openVesselSafetyStep();
   await pressControl('Send for approval');
   await screen.findByText('19 safety measures to check');
 
   const { items } = await plant.admin.get('/permits?state=pending');
   expect(items.map(({ type }) => type).sort()).toEqual(['confined_space', 'hot_work']);
+});
+
+test('a typed gas reading survives a change of the scope', async () => {
+  await openVesselSafetyStep();
+  await enterText('Oxygen', '18');
+  await pressControl('Previous');
+  await pressControl('Previous');
+  await pressControl(/^Inside a vessel/, 'checkbox');
+  await pressControl('Next');
+  await pressControl('Next');
+
+  expect(await screen.findByDisplayValue('18')).toBeVisible();
 });

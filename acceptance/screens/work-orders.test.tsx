@@ -153,6 +153,15 @@ test('a completed order names the permit that blocks its verification', async ()
   expect(await screen.findByText('PTW-0001 must be closed before verification')).toBeVisible();
 });
 
+test('an order whose permit is suspended says to stop work', async () => {
+  const workOrder = await createStartedWorkOrder(plant);
+  const permit = await createActivePermit(plant, { workOrderId: workOrder.id });
+  await plant.admin.post(`/permits/${permit.id}/suspend`, { note: 'Gas alarm' });
+  await launchApp(server, { user: plant.worker, url: `/work-orders/${workOrder.id}` });
+
+  expect(await screen.findByText('Stop work')).toBeVisible();
+});
+
 test('the plan form creates a statutory inspection', async () => {
   const { id: equipmentId } = await plant.addEquipment();
   await launchApp(server, { user: plant.admin, url: `/maintenance-plans/new?equipmentId=${equipmentId}` });

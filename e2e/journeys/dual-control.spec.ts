@@ -6,6 +6,7 @@ import { test } from '../support/fixtures';
 
 const RISK_NAME = 'Methanol release';
 const MEASURE = 'Suction line is tight';
+const GAS_READING = '0.1';
 
 /** A second area and a second pump ensure that no form has a default for them. */
 async function createPlantWithRiskPoint(server) {
@@ -66,9 +67,9 @@ test('a leak goes from its risk point to both verifications', async ({ openPhone
     await technician.tapControl(t('common.next'));
     for (const key of CHECKLISTS.hot_work) await technician.tapControl(t(`permits.checklist.${key}`));
     await technician.tapControl(t('permits.gasTest.lelClasses.at_least_4'));
-    await technician.enterText(t('permits.gases.flammable'), '0');
-    // One tap focuses the field and one types the digit.
-    technician.tapCount += 2;
+    // That choice focuses the reading field.
+    await technician.page.keyboard.type(GAS_READING);
+    technician.tapCount += GAS_READING.length;
     await technician.tapControl(t('permits.actions.submit'));
     expect(technician.tapCount).toBeLessThanOrEqual(24);
   });

@@ -42,8 +42,8 @@ export const maintenancePlanMessages = {
     instructions: ['Instructions', '作业要求'],
   },
   detail: {
-    nextOrderOn: ['The next work order appears on {{date}}', '下一张工单将于{{date}}生成'],
-    nextOrderNow: ['The next work order appears within a minute', '下一张工单将在一分钟内生成'],
+    nextOrderOn: ['Next work order on {{date}}', '下一张工单将于{{date}}生成'],
+    nextOrderNow: ['Next work order within a minute', '下一张工单将在一分钟内生成'],
     noOrders: ['This plan has not created a work order yet.', '该计划尚未生成工单。'],
   },
 } satisfies MessageTree;

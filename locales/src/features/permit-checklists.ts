@@ -8,12 +8,12 @@ export const checklistMessages: Record<MeasureKey, Message> = {
   drains_covered: ['Drains, pits and trenches covered', '周围地漏、井口、地沟已封盖'],
   combustibles_removed: ['Combustibles removed', '周围可燃物已清除'],
   sparks_contained: ['Sparks contained', '已设接火、挡火措施'],
-  cylinders_spaced: ['Cylinders 5 m apart and 10 m from the flame', '气瓶相距 5 米，距火点 10 米'],
+  cylinders_spaced: ['Cylinders 5 m apart and 10 m from the flame', '气瓶相距 5 米，距动火点 10 米'],
   welder_earthed: ['Welding set earthed', '电焊机已接地'],
   extinguishers_ready: ['Extinguishers at hand', '灭火器材已到位'],
   no_nearby_release: [
     'No venting within 30 m, draining within 15 m or painting within 10 m',
-    '30 米内不排气，15 米内不排液，10 米内不喷漆',
+    '30 米内不排放可燃气体，15 米内不排放可燃液体，10 米内不喷漆',
   ],
   detector_on_site: ['Gas detector on site', '现场配有气体检测仪'],
   // Confined space

@@ -29,7 +29,7 @@ export const permitFormMessages = {
   unfilledRoles: ['Unfilled, because nobody else holds it: {{roles}}', '因无其他人担任而空缺：{{roles}}'],
   measuresHint: [
     'Check what is already in place. The rest can wait until the start.',
-    '请确认已落实的措施，其余可在开始作业前确认。',
+    '勾选已落实的措施，其余可在作业前确认。',
   ],
   addMeasure: ['Add a measure', '补充安全措施'],
   measureText: ['Measure', '措施内容'],

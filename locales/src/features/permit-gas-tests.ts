@@ -28,6 +28,7 @@ export const gasNameMessages = {
 export const gasTestMessages = {
   title: ['Gas tests', '气体分析'],
   record: ['Record gas test', '记录气体分析'],
+  retest: ['Test gas', '复测气体'],
   first: ['Gas test', '气体分析'],
   firstHint: [
     'You can also test later. Work needs a test from the last 30 minutes.',
@@ -55,6 +56,7 @@ export const gasTestMessages = {
   saveFailed: ['Save failed test', '保存不合格结果'],
   passed: ['Passed', '合格'],
   failed: ['Failed', '不合格'],
+  stale: ['Too old', '已失效'],
   offline: [
     'A passing test needs a connection. A failed one is saved now.',
     '合格结果需联网保存，不合格结果可立即保存。',

@@ -9,7 +9,7 @@ export const roundMessages = {
   saveResult: ['Checkpoint result', '检查点结果'],
   submit: ['Submit round', '提交巡检'],
   progress: ['{{done}} of {{total}} checked', '已检 {{done}}/{{total}}'],
-  due: ['Due {{time}}', '{{time}} 到期'],
+  due: ['Due {{time}}', '{{time}} 截止'],
   opens: ['Opens {{time}}', '{{time}} 开始'],
   states: {
     upcoming: ['Upcoming', '未到时间'],
@@ -23,7 +23,7 @@ export const roundMessages = {
   list: {
     searchPlaceholder: ['Search routes', '搜索路线'],
     history: ['History', '历史'],
-    emptyText: ['Rounds appear here when an inspection route is due.', '巡检路线到期时，任务会显示在这里。'],
+    emptyText: ['Rounds appear here when an inspection route is due.', '到巡检时间后，任务会显示在这里。'],
   },
   limits: {
     range: ['{{min}} to {{max}}', '{{min}}～{{max}}'],
@@ -51,7 +51,7 @@ export const roundMessages = {
     overview: ['All checkpoints', '全部检查点'],
     scannedAt: ['Scanned {{time}}', '{{time}} 已扫码'],
     scanInstruction: ['Scan the label {{code}}', '请扫描标签 {{code}}'],
-    skipScan: ['Continue without scanning', '不扫码继续'],
+    skipScan: ['Continue without scanning', '跳过扫码'],
     cameraDeniedText: [
       'Check that the label reads {{code}}. Results without a scan are marked "Not scanned".',
       '请核对标签为 {{code}}。未扫码的结果会标记为“未扫码”。',
@@ -60,7 +60,7 @@ export const roundMessages = {
     unknownCode: ["This code isn't on this route.", '该二维码不属于本路线。'],
     otherCode: ['This code is for checkpoint {{index}}: {{name}}', '该二维码属于第 {{index}} 个检查点：{{name}}'],
     goThere: ['Tap to check that one now.', '点击可直接检查该点。'],
-    previousReading: ['Last: {{value}} at {{time}}', '上次 {{value}}（{{time}}）'],
+    previousReading: ['Last: {{value}} at {{time}}', '上次：{{value}}（{{time}}）'],
     next: ['Next', '下一项'],
     backspace: ['Delete last digit', '删除'],
     minus: ['Minus', '负号'],
@@ -78,9 +78,9 @@ export const roundMessages = {
     submitted: ['Round complete', '巡检已完成'],
   },
   hazard: {
-    above: ['{{name}} above limit', '{{name}}超上限'],
+    above: ['{{name}} above limit', '{{name}}超出上限'],
     below: ['{{name}} below limit', '{{name}}低于下限'],
-    abnormal: ['Abnormal: {{name}}', '异常：{{name}}'],
+    abnormal: ['Check failed: {{name}}', '检查不合格：{{name}}'],
     reading: [
       'Read {{value}} at {{time}}.\nNormal range is {{limits}}.',
       '{{time}} 读数 {{value}}。\n正常范围：{{limits}}。',

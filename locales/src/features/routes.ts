@@ -9,7 +9,7 @@ export const routeMessages = {
   archiveText: ['Its unstarted rounds are cancelled. Past rounds are kept.', '未开始的巡检将被取消，历史巡检会保留。'],
   pause: ['Pause route', '暂停路线'],
   resume: ['Resume route', '恢复路线'],
-  active: ['Active', '执行中'],
+  active: ['Active', '启用中'],
   paused: ['Paused', '已暂停'],
   searchPlaceholder: ['Search routes or checkpoints', '搜索路线或检查点'],
   emptyText: [

@@ -25,7 +25,7 @@ export const workOrderMessages = {
     searchPlaceholder: ['Search title, tag or number', '搜索标题、位号或编号'],
     open: ['Open', '未完成'],
     mine: ['To do', '待我处理'],
-    closed: ['Closed', '已结束'],
+    closed: ['Closed', '已关闭'],
     emptyText: [
       'Equipment needs repair? Create a work order, with or without signal.',
       '设备需要维修？随时创建工单，无信号也可以。',
@@ -111,7 +111,7 @@ export const workOrderMessages = {
   equipment: {
     labourHours: ['Total labour', '累计工时'],
     repairDuration: ['Time under repair', '累计维修时长'],
-    noPlans: ['No maintenance or inspection is planned.', '暂无维护或检验计划。'],
+    noPlans: ['No maintenance or inspection is planned.', '暂无维保计划。'],
     noOrders: ['This equipment has no work orders yet.', '该设备暂无工单。'],
   },
   events: {
@@ -155,6 +155,6 @@ export const workOrderErrors: ErrorMessages = {
     'Nobody else could verify the linked hazard. Choose another person, or add a supervisor.',
     '没有其他人可以验收关联的隐患。请选择其他人员，或增加一名主管。',
   ],
-  not_assignee: ["This work order isn't assigned to you.", '该工单未指派给您。'],
+  not_assignee: ["This work order isn't assigned to you.", '该工单未派给您。'],
   unclosed_permit: ['Close the permits of this work order before you verify it.', '请先关闭该工单的作业票，再验收。'],
 };

@@ -47,6 +47,7 @@ export function HazardAssignmentSheet({ hazard, onClose }: { hazard: Hazard; onC
       ({ dueAt }) => dueAt > now,
       createIssueOptions('time_in_past', 'dueAt is in the past', ['dueAt']),
     ),
+    draftKey: `hazard-assignment:${hazard.id}`,
     fieldsByErrorCode: { no_verifier: 'assigneeId' },
     async onSubmit(body) {
       await runOnlineCommand({ path: `/hazards/${hazard.id}/assign`, body });

@@ -8,10 +8,10 @@ import { useTimeFormatter } from '../../session/use-time-formatter';
 import { IconTile } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
 import { openRecord } from '../../ui/navigation';
+import { BadgeLine } from '../../ui/records/badge-line';
 import { RowThumbnail } from '../../ui/records/row-thumbnail';
 import { SendStatusBadge } from '../../ui/records/send-status-badge';
 import { StatusLine, type StatusDetail } from '../../ui/records/status-line';
-import { joinFacts } from '../../ui/text';
 import { LocationLine } from '../equipment/location-line';
 import { HazardGradeBadge, HazardStateBadge } from './hazard-badges';
 
@@ -51,9 +51,13 @@ export function HazardLinkRow({ hazard }: { hazard: Hazard }): ReactElement {
   return (
     <ListRow
       title={hazard.title}
-      subtitle={joinFacts(hazard.number ?? t('hazards.hazard'), t(`hazards.states.${hazard.state}`))}
       leading={<IconTile icon={TriangleAlert} tone={isHazardOpen(hazard) ? 'danger' : 'neutral'} />}
       onPress={() => openRecord('hazard', hazard.id)}
-    />
+    >
+      <BadgeLine text={hazard.number ?? t('hazards.hazard')}>
+        {hazard.grade === 'major' && <HazardGradeBadge grade="major" />}
+        <HazardStateBadge state={hazard.state} />
+      </BadgeLine>
+    </ListRow>
   );
 }

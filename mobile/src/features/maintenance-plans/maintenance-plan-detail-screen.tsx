@@ -4,7 +4,6 @@ import type { MaintenancePlan } from '@plant-safety/domain/maintenance-plans/mai
 import { isWorkOrderOpen } from '@plant-safety/domain/work-orders/work-order-status';
 import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
-import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
 import { useTranslate } from '../../session/use-account';
@@ -20,6 +19,7 @@ import { ArchiveSheet } from '../../ui/records/archive-sheet';
 import { RecordHeading } from '../../ui/records/record-heading';
 import { RECORD_ICONS } from '../../ui/records/record-icons';
 import { RecordLoader } from '../../ui/records/record-loader';
+import { OverdueNotice } from '../../ui/records/record-notices';
 import { Screen } from '../../ui/screens/screen';
 import { joinFacts } from '../../ui/text';
 import { EquipmentLinkRow } from '../equipment/equipment-rows';
@@ -30,9 +30,7 @@ import { formatInterval } from './maintenance-plan-text';
 function ScheduleNotice({ plan, hasOpenOrder }: { plan: MaintenancePlan; hasOpenOrder: boolean }): ReactElement | null {
   const t = useTranslate();
   const { today, formatDate, formatDueDay } = useTimeFormatter();
-  if (plan.nextDueOn < today) {
-    return <Notice tone="danger" icon={ClockAlert} title={t('common.overdue')} text={formatDueDay(plan.nextDueOn)} />;
-  }
+  if (plan.nextDueOn < today) return <OverdueNotice deadlineText={formatDueDay(plan.nextDueOn)} />;
   if (hasOpenOrder) return null;
   const creationDate = getOrderCreationDate(plan);
   const titleKey =

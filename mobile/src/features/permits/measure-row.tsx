@@ -1,12 +1,15 @@
 import type { MeasureCheck } from '@plant-safety/domain/permits/permit-inputs';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import SquareMinus from 'lucide-react-native/icons/square-minus';
 import { useState, type ReactElement } from 'react';
 import { useTranslate } from '../../session/use-account';
 import { RowDivider } from '../../ui/card';
 import { ReasonSheet } from '../../ui/forms/reason-sheet';
+import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
-import { CheckRow } from '../../ui/list-row';
 import { joinFacts, Text } from '../../ui/text';
-import { createThemedStyles, touchTarget } from '../../ui/theme';
+import { createThemedStyles, spacing, touchTarget } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useAction } from '../../ui/use-action';
 
@@ -36,18 +39,24 @@ export function MeasureRow({
   const { run, isRunning } = useAction(onChange);
   const notApplicableText = t('permits.measures.notApplicable');
   const subtitle = joinFacts(notApplicableReason && joinFacts(notApplicableText, notApplicableReason), detail);
+  const completeIcon = notApplicableReason ? SquareMinus : SquareCheck;
   return (
     <Row gap="none" align="stretch" style={isRunning && styles.busy}>
       <RowDivider />
-      <Column fill>
-        <CheckRow
-          title={text}
-          subtitle={subtitle}
-          value={isComplete}
-          disabled={!isEditable}
-          onChange={(checked) => void run({ checked })}
-        />
-      </Column>
+      {/* The box leads the text. At the end of the row, it would seem to belong to the "N/A" label. */}
+      <Touchable
+        role="checkbox"
+        aria-checked={isComplete}
+        disabled={!isEditable}
+        style={styles.measure}
+        onPress={() => void run({ checked: !isComplete })}
+      >
+        <Icon icon={isComplete ? completeIcon : Square} size={24} color={isComplete ? 'brand' : 'textSecondary'} />
+        <Column fill gap="xs">
+          <Text variant="bodyStrong">{text}</Text>
+          {subtitle !== '' && <Text variant="secondary">{subtitle}</Text>}
+        </Column>
+      </Touchable>
       {isEditable && (
         <Touchable
           aria-label={`${notApplicableText}: ${text}`}
@@ -75,6 +84,14 @@ export function MeasureRow({
 
 const useStyles = createThemedStyles((colors) => ({
   busy: { opacity: 0.5 },
+  measure: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: touchTarget.primary,
+    padding: spacing.md,
+  },
   sideButton: {
     minWidth: touchTarget.primary,
     alignItems: 'center',

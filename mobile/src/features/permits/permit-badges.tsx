@@ -39,11 +39,16 @@ const STATE_TONES: Record<PermitState, Tone> = {
   expired: 'neutral',
 };
 
+/** Suspended, or expired without a close-out. Badges and rows show both in red. */
+export function isWorkStopped(permit: Permit, now: Instant): boolean {
+  return getEffectiveState(permit, now) === 'suspended' || needsCloseOut(permit, now);
+}
+
 export function PermitStateBadge({ permit, now }: { permit: Permit; now: Instant }): ReactElement {
   const t = useTranslate();
   const state = getEffectiveState(permit, now);
   return (
-    <Badge tone={needsCloseOut(permit, now) ? 'danger' : STATE_TONES[state]} label={t(`permits.states.${state}`)} />
+    <Badge tone={isWorkStopped(permit, now) ? 'danger' : STATE_TONES[state]} label={t(`permits.states.${state}`)} />
   );
 }
 

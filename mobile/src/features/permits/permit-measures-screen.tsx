@@ -8,16 +8,16 @@ import { useNow } from '../../session/use-now';
 import { useCurrentUser } from '../../session/use-records';
 import { useSession } from '../../session/use-session';
 import { useTimeFormatter } from '../../session/use-time-formatter';
-import { ListCard } from '../../ui/card';
+import { ListSection } from '../../ui/list-section';
 import { goBack } from '../../ui/navigation';
 import { RecordLoader } from '../../ui/records/record-loader';
 import { ActionFooter } from '../../ui/screens/action-footer';
 import { Screen } from '../../ui/screens/screen';
-import { Section } from '../../ui/section';
 import { joinFacts } from '../../ui/text';
+import { useUserNameFormatter } from '../users/use-user-name-formatter';
 import { MeasureRow } from './measure-row';
 import { OfflineNotice } from './offline-notice';
-import { usePermitGroup, useUserNameFormatter } from './use-permits';
+import { usePermitGroup } from './use-permits';
 
 function MeasureSection({ permit }: { permit: Permit }): ReactElement {
   const t = useTranslate();
@@ -28,26 +28,22 @@ function MeasureSection({ permit }: { permit: Permit }): ReactElement {
   const { id, type, measures } = permit;
   const progress = { done: measures.filter(isMeasureComplete).length, total: measures.length };
   return (
-    <Section title={t(`permits.types.${type}`)} detail={t('permits.conditions.progress', progress)}>
-      <ListCard>
-        {measures.map((measure) => (
-          <MeasureRow
-            key={measure.id}
-            text={measure.key ? t(`permits.checklist.${measure.key}`) : measure.text}
-            isComplete={isMeasureComplete(measure)}
-            notApplicableReason={measure.notApplicableReason}
-            detail={joinFacts(
-              formatNames(measure.checkedById),
-              measure.checkedAt && formatShortDateTime(measure.checkedAt),
-            )}
-            isEditable={isEditable}
-            onChange={(body) =>
-              runOnlineCommand({ method: 'PUT', path: `/permits/${id}/measures/${measure.id}`, body })
-            }
-          />
-        ))}
-      </ListCard>
-    </Section>
+    <ListSection title={t(`permits.types.${type}`)} detail={t('permits.conditions.progress', progress)}>
+      {measures.map((measure) => (
+        <MeasureRow
+          key={measure.id}
+          text={measure.key ? t(`permits.checklist.${measure.key}`) : measure.text}
+          isComplete={isMeasureComplete(measure)}
+          notApplicableReason={measure.notApplicableReason}
+          detail={joinFacts(
+            formatNames(measure.checkedById),
+            measure.checkedAt && formatShortDateTime(measure.checkedAt),
+          )}
+          isEditable={isEditable}
+          onChange={(body) => runOnlineCommand({ method: 'PUT', path: `/permits/${id}/measures/${measure.id}`, body })}
+        />
+      ))}
+    </ListSection>
   );
 }
 

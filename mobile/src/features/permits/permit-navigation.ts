@@ -6,3 +6,7 @@ export type PermitPrefill = Partial<Record<'workOrderId' | 'equipmentId' | 'area
 export function openPermitForm(prefill: PermitPrefill = {}): void {
   router.push({ pathname: '/permits/new', params: prefill });
 }
+
+export function openPermitMeasures(permitId: string): void {
+  router.push(`/permits/${permitId}/measures`);
+}

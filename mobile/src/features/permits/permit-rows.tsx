@@ -2,7 +2,6 @@ import { isRetestDue } from '@plant-safety/domain/permits/gas-test-status';
 import type { Permit } from '@plant-safety/domain/permits/permit-schema';
 import {
   EXPIRY_WARNING_MS,
-  getEffectiveState,
   isPermitOpen,
   isPermitUnclosed,
   needsCloseOut,
@@ -17,28 +16,35 @@ import { Badge } from '../../ui/badge';
 import { IconTile } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
 import { openRecord } from '../../ui/navigation';
+import { BadgeLine } from '../../ui/records/badge-line';
 import { SendStatusBadge } from '../../ui/records/send-status-badge';
 import { StatusLine, type StatusDetail } from '../../ui/records/status-line';
 import { joinFacts } from '../../ui/text';
+import type { Tone } from '../../ui/theme';
 import { LocationLine } from '../equipment/location-line';
-import { PERMIT_TYPE_ICONS, PermitStateBadge } from './permit-badges';
-import { formatPermitName, formatWindow } from './permit-text';
+import { isWorkStopped, PERMIT_TYPE_ICONS, PermitStateBadge } from './permit-badges';
+import { formatWindow } from './permit-text';
 import { usePermitTime } from './use-permits';
 
 /** The countdown of started work, or else the window. */
-function usePermitDeadline(permit: Permit, now: Instant): Required<StatusDetail> {
+function useDeadlineDetail(permit: Permit, now: Instant): Required<StatusDetail> {
   const t = useTranslate();
   const timeFormatter = useTimeFormatter();
   if (needsCloseOut(permit, now)) return { detail: t('permits.list.closeOut'), isUrgent: true };
-  if (!isPermitUnclosed(permit, now)) return { detail: formatWindow(permit, timeFormatter), isUrgent: false };
+  if (!isPermitUnclosed(permit, now)) return { detail: formatWindow(permit, timeFormatter, t), isUrgent: false };
   if (isRetestDue(permit, now)) return { detail: t('permits.gasTest.due'), isUrgent: true };
   const remainingMs = getDurationMs(now, permit.endAt);
   const detail = t('permits.list.timeLeft', { duration: timeFormatter.formatDuration(remainingMs) });
   return { detail, isUrgent: remainingMs <= EXPIRY_WARNING_MS };
 }
 
+function getIconTone(permit: Permit, now: Instant): Tone {
+  if (isWorkStopped(permit, now)) return 'danger';
+  return isPermitOpen(permit, now) ? 'warning' : 'neutral';
+}
+
 function PermitIcon({ permit, now }: { permit: Permit; now: Instant }): ReactElement {
-  return <IconTile icon={PERMIT_TYPE_ICONS[permit.type]} tone={isPermitOpen(permit, now) ? 'warning' : 'neutral'} />;
+  return <IconTile icon={PERMIT_TYPE_ICONS[permit.type]} tone={getIconTone(permit, now)} />;
 }
 
 export const PermitRow = memo(function PermitRow({ permit }: { permit: Permit }): ReactElement {
@@ -57,7 +63,7 @@ export const PermitRow = memo(function PermitRow({ permit }: { permit: Permit })
       onPress={() => openRecord('permit', permit.id)}
     >
       <LocationLine equipmentId={permit.equipmentId} areaId={permit.areaId} />
-      <StatusLine {...usePermitDeadline(permit, now)}>
+      <StatusLine {...useDeadlineDetail(permit, now)}>
         <PermitStateBadge permit={permit} now={now} />
         <SendStatusBadge recordId={permit.id} />
       </StatusLine>
@@ -69,16 +75,16 @@ export const PermitRow = memo(function PermitRow({ permit }: { permit: Permit })
 export function PermitLinkRow({ permit }: { permit: Permit }): ReactElement {
   const t = useTranslate();
   const now = usePermitTime(permit);
-  const stateText = t(
-    needsCloseOut(permit, now) ? 'permits.list.closeOut' : `permits.states.${getEffectiveState(permit, now)}`,
-  );
   return (
     <ListRow
       title={permit.description}
-      subtitle={joinFacts(formatPermitName(permit, t), stateText)}
       leading={<PermitIcon permit={permit} now={now} />}
       onPress={() => openRecord('permit', permit.id)}
-    />
+    >
+      <BadgeLine text={joinFacts(t(`permits.types.${permit.type}`), permit.number)}>
+        <PermitStateBadge permit={permit} now={now} />
+      </BadgeLine>
+    </ListRow>
   );
 }
 
@@ -87,22 +93,21 @@ export function ActiveWorkRow({ permit }: { permit: Permit }): ReactElement {
   const t = useTranslate();
   const now = usePermitTime(permit);
   const area = useStoredRecord('area', permit.areaId);
-  const { detail, isUrgent } = usePermitDeadline(permit, now);
-  const isSuspended = getEffectiveState(permit, now) === 'suspended';
+  const { detail, isUrgent } = useDeadlineDetail(permit, now);
   return (
     <ListRow
       title={permit.description}
-      subtitle={joinFacts(t(`permits.types.${permit.type}`), area?.name)}
       leading={<PermitIcon permit={permit} now={now} />}
-      trailing={
-        isSuspended ? (
+      hasChevron={false}
+      onPress={() => openRecord('permit', permit.id)}
+    >
+      <BadgeLine text={joinFacts(t(`permits.types.${permit.type}`), area?.name)}>
+        {isWorkStopped(permit, now) ? (
           <PermitStateBadge permit={permit} now={now} />
         ) : (
           <Badge tone={isUrgent ? 'warning' : 'neutral'} label={detail} />
-        )
-      }
-      hasChevron={false}
-      onPress={() => openRecord('permit', permit.id)}
-    />
+        )}
+      </BadgeLine>
+    </ListRow>
   );
 }

@@ -6,14 +6,16 @@ import type { TimeFormatter } from '@plant-safety/locales/time-formatter';
 import type { Translate } from '@plant-safety/locales/translator';
 import { joinFacts } from '../../ui/text';
 
-/** "Lifting PTW-0139" */
+/** "Lifting PTW-0139". A word joiner (U+2060) prevents a line break inside the number. */
 export function formatPermitName({ type, number }: Permit, t: Translate): string {
-  return `${t(`permits.types.${type}`)} ${number}`;
+  return t('permits.name', { type: t(`permits.types.${type}`), number: number.replace('-', '-\u2060') });
 }
 
-/** "Today 09:30–15:30" */
-export function formatWindow({ startAt, endAt }: Permit, { formatDateTime, formatTime }: TimeFormatter): string {
-  return `${formatDateTime(startAt)}–${formatTime(endAt)}`;
+/** "Today 09:30–15:30" or "Today 22:00–02:00 next day" */
+export function formatWindow({ startAt, endAt }: Permit, timeFormatter: TimeFormatter, t: Translate): string {
+  const { formatDate, formatDateTime, formatTime } = timeFormatter;
+  const messageKey = formatDate(startAt) === formatDate(endAt) ? 'permits.window' : 'permits.overnightWindow';
+  return t(messageKey, { start: formatDateTime(startAt), end: formatTime(endAt) });
 }
 
 /** "In a hazardous area · one step up for night work" */

@@ -6,10 +6,9 @@ import { listOverlappingPermits, sharesLocation } from '@plant-safety/domain/per
 import type { StartFacts } from '@plant-safety/domain/permits/start-blockers';
 import { compareInstants, getDurationMs, MINUTE_MS, type Instant } from '@plant-safety/domain/time/instant';
 import { toLocalDate } from '@plant-safety/domain/time/plant-time';
-import { useTranslate } from '../../session/use-account';
 import { useNow } from '../../session/use-now';
 import { useRecord } from '../../session/use-online-query';
-import { useCurrentUser, usePlant, useRecordTable, useStoredRecords } from '../../session/use-records';
+import { useCurrentUser, usePlant, useStoredRecords } from '../../session/use-records';
 import { useSession } from '../../session/use-session';
 import { useOpenHazards } from '../hazards/use-hazards';
 
@@ -61,13 +60,4 @@ export function usePermitCommand({ id, linkedPermitId }: Permit): (action: strin
   const { runOnlineCommand } = useSession();
   const linkedRecordIds = linkedPermitId ? [linkedPermitId] : [];
   return (action, body) => runOnlineCommand({ path: `/permits/${id}/${action}`, body, linkedRecordIds });
-}
-
-export function useUserNameFormatter(): (...userIds: (string | null)[]) => string {
-  const t = useTranslate();
-  const users = useRecordTable('user');
-  return (...userIds) =>
-    [...new Set(userIds)]
-      .flatMap((userId) => (userId && users.get(userId)?.name) || [])
-      .join(t('common.listSeparator'));
 }

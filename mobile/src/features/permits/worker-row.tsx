@@ -3,9 +3,8 @@ import type { PermitWorker } from '@plant-safety/domain/permits/permit-schema';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslate } from '../../session/use-account';
 import { Avatar } from '../../ui/avatar';
-import { Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
-import { Text } from '../../ui/text';
+import { BadgeLine } from '../../ui/records/badge-line';
 import { CertificateStatusBadge } from '../certificates/certificate-badges';
 
 interface WorkerRowProps {
@@ -18,10 +17,9 @@ export function WorkerRow({ worker: { name, userId }, status, action }: WorkerRo
   const t = useTranslate();
   return (
     <ListRow title={name} leading={<Avatar name={name} />} action={action}>
-      <Row wrap>
-        <Text variant="secondary">{t(userId ? 'permits.people.worker' : 'permits.people.contractor')}</Text>
+      <BadgeLine text={t(userId ? 'permits.people.worker' : 'permits.people.contractor')}>
         {status && <CertificateStatusBadge status={status} />}
-      </Row>
+      </BadgeLine>
     </ListRow>
   );
 }

@@ -2,12 +2,11 @@ import { isUncovered } from '@plant-safety/domain/risk-points/risk-coverage';
 import { RISK_LEVELS, type RiskCell } from '@plant-safety/domain/risk-points/risk-level';
 import { canEditRiskPoints } from '@plant-safety/domain/risk-points/risk-point-permissions';
 import type { RiskPoint } from '@plant-safety/domain/risk-points/risk-point-schema';
-import { normalizeSearchText } from '@plant-safety/domain/search/search-text';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import RouteOff from 'lucide-react-native/icons/route-off';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslate } from '../../session/use-account';
 import { useCurrentUser, useRecordTable } from '../../session/use-records';
 import { useSession } from '../../session/use-session';
@@ -18,6 +17,7 @@ import { Notice } from '../../ui/notice';
 import { RECORD_ICONS } from '../../ui/records/record-icons';
 import { Screen } from '../../ui/screens/screen';
 import { SearchField } from '../../ui/search-field';
+import { filterBySearch } from '../../ui/search-filter';
 import { EmptyState } from '../../ui/states/empty-state';
 import { NoMatchState } from '../../ui/states/error-state';
 import { joinFacts } from '../../ui/text';
@@ -31,15 +31,11 @@ import { useActiveRiskPoints, useActiveRouteCounts } from './use-risk-points';
 
 function useSearchMatches(riskPoints: RiskPoint[], search: string): RiskPoint[] {
   const equipmentTable = useRecordTable('equipment');
-  const searchTexts = useMemo(
-    () =>
-      riskPoints.map(({ name, measures, equipmentIds }) =>
-        normalizeSearchText([name, ...measures, ...equipmentIds.map((id) => equipmentTable.get(id)?.tag)].join('|')),
-      ),
-    [riskPoints, equipmentTable],
-  );
-  const normalizedSearch = normalizeSearchText(search);
-  return riskPoints.filter((_, index) => searchTexts[index]?.includes(normalizedSearch));
+  return filterBySearch(riskPoints, search, ({ name, measures, equipmentIds }) => [
+    name,
+    ...measures,
+    ...equipmentIds.map((id) => equipmentTable.get(id)?.tag),
+  ]);
 }
 
 /** The matrix, and the risk points by level. A cell or the uncovered notice narrows the list. */

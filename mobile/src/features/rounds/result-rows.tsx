@@ -32,9 +32,11 @@ export function ResultRow({
       subtitle={joinFacts(equipment?.tag, author?.name, formatShortDateTime(result.at), result.skipReason, result.note)}
       leading={<Icon {...getResultAppearance(result)} />}
       trailing={
-        <Text variant="bodyStrong" align="right" color={result.abnormal ? 'danger' : 'text'}>
-          {formatResultValue(result, t)}
-        </Text>
+        result.value !== null && (
+          <Text variant="bodyStrong" align="right" color={result.abnormal ? 'danger' : 'text'}>
+            {formatResultValue(result, t)}
+          </Text>
+        )
       }
       hasChevron={false}
       onPress={onPress}

@@ -53,10 +53,12 @@ export function ReadingBadge({ abnormal, drifting }: Pick<Result, 'abnormal' | '
 export function ResultFlags({ result }: { result: Result }): ReactElement | null {
   const t = useTranslate();
   const isFlaggedReading = typeof result.value === 'number' && (result.abnormal || result.drifting);
-  if (!isFlaggedReading && result.scanned) return null;
+  const isSkipped = result.value === null;
+  if (!isFlaggedReading && !isSkipped && result.scanned) return null;
   return (
     <Row wrap gap="xs">
       {isFlaggedReading && <ReadingBadge abnormal={result.abnormal} drifting={result.drifting} />}
+      {isSkipped && <Badge tone="warning" label={t('rounds.result.skipped')} />}
       {!result.scanned && <Badge label={t('rounds.result.notScanned')} />}
     </Row>
   );

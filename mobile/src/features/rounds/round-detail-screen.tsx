@@ -10,12 +10,13 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { useTranslate } from '../../session/use-account';
 import { useLinkedRecords } from '../../session/use-online-query';
-import { useRecordTable, useStoredRecord } from '../../session/use-records';
+import { useStoredRecord } from '../../session/use-records';
 import { useTimeFormatter } from '../../session/use-time-formatter';
 import { Card, ListCard } from '../../ui/card';
 import { IconTile } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
+import { ListSection } from '../../ui/list-section';
 import { openRecord } from '../../ui/navigation';
 import { PhotoCover } from '../../ui/photos/photo-cover';
 import { RecordHeading } from '../../ui/records/record-heading';
@@ -23,12 +24,12 @@ import { RECORD_ICONS } from '../../ui/records/record-icons';
 import { RecordLoader } from '../../ui/records/record-loader';
 import { ActionFooter } from '../../ui/screens/action-footer';
 import { Screen } from '../../ui/screens/screen';
-import { Section } from '../../ui/section';
 import { joinFacts, Text } from '../../ui/text';
 import type { ColorName } from '../../ui/theme';
 import { HazardLinkRow } from '../hazards/hazard-rows';
 import { CheckpointLinks } from '../routes/checkpoint-links';
 import { CheckpointRow } from '../routes/route-rows';
+import { useUserNameFormatter } from '../users/use-user-name-formatter';
 import { ResultRow } from './result-rows';
 import { RoundBadges } from './round-badges';
 import { openRoundRun } from './round-navigation';
@@ -36,7 +37,7 @@ import { useCanRunRound, useProgressText } from './use-rounds';
 
 function ResultCounts({ results }: { results: Result[] }): ReactElement {
   const t = useTranslate();
-  const figures: { label: string; color: ColorName; matches(result: Result): boolean }[] = [
+  const categories: { label: string; color: ColorName; matches(result: Result): boolean }[] = [
     {
       label: t('rounds.result.normal'),
       color: 'success',
@@ -48,7 +49,7 @@ function ResultCounts({ results }: { results: Result[] }): ReactElement {
   return (
     <Card>
       <Row align="flex-start">
-        {figures.map(({ label, color, matches }) => {
+        {categories.map(({ label, color, matches }) => {
           const resultCount = results.filter(matches).length;
           return (
             <Column key={label} fill gap="none" align="center">
@@ -69,7 +70,7 @@ function ResultCounts({ results }: { results: Result[] }): ReactElement {
 /** The result that counts, with the earlier results and all photos of its checkpoint. */
 function CheckpointResults({ round, latestResult }: { round: Round; latestResult: Result }): ReactElement {
   const t = useTranslate();
-  const users = useRecordTable('user');
+  const formatNames = useUserNameFormatter();
   const { formatShortDateTime } = useTimeFormatter();
   const results = round.results.filter(({ checkpointId }) => checkpointId === latestResult.checkpointId);
   const earlierResults = results.slice(0, -1).filter((result) => !isAmendment(latestResult, result));
@@ -80,7 +81,7 @@ function CheckpointResults({ round, latestResult }: { round: Round; latestResult
         <Text key={result.id} variant="caption">
           {t('rounds.result.earlier', {
             value: formatResultValue(result, t),
-            name: users.get(result.userId)?.name ?? '',
+            name: formatNames(result.userId),
             time: formatShortDateTime(result.at),
           })}
         </Text>
@@ -138,16 +139,14 @@ function RoundDetail({ round }: { round: Round }): ReactElement {
           <HazardLinkRow key={hazard.id} hazard={hazard} />
         ))}
       </ListCard>
-      <Section title={t('routes.checkpoints')} detail={round.state === 'done' ? undefined : progressText}>
-        <ListCard>
-          {results.map((result) => (
-            <CheckpointResults key={result.id} round={round} latestResult={result} />
-          ))}
-          {emptyCheckpoints.map((checkpoint) => (
-            <CheckpointRow key={checkpoint.id} checkpoint={checkpoint} index={checkpoints.indexOf(checkpoint)} />
-          ))}
-        </ListCard>
-      </Section>
+      <ListSection title={t('routes.checkpoints')} detail={round.state === 'done' ? undefined : progressText}>
+        {results.map((result) => (
+          <CheckpointResults key={result.id} round={round} latestResult={result} />
+        ))}
+        {emptyCheckpoints.map((checkpoint) => (
+          <CheckpointRow key={checkpoint.id} checkpoint={checkpoint} index={checkpoints.indexOf(checkpoint)} />
+        ))}
+      </ListSection>
       <ListCard>
         <ListRow
           title={t('routes.route')}

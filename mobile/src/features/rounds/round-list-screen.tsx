@@ -14,9 +14,9 @@ import { RecordListScreen } from '../../ui/records/record-list-screen';
 import { RoundRow } from './round-rows';
 import { useMyDueRounds } from './use-rounds';
 
-type Group = RoundState | 'upcoming';
+type RoundGroup = RoundState | 'upcoming';
 
-const GROUP_ORDER: Group[] = ['overdue', 'in_progress', 'pending', 'upcoming', 'done', 'cancelled'];
+const GROUP_ORDER: RoundGroup[] = ['overdue', 'in_progress', 'pending', 'upcoming', 'done', 'cancelled'];
 
 export function RoundListScreen(): ReactElement {
   const t = useTranslate();
@@ -34,7 +34,7 @@ export function RoundListScreen(): ReactElement {
     return isInShift || dueRounds.has(round) || toLocalDate(round.completedAt ?? round.dueAt, plant.timeZone) === today;
   }
 
-  function getGroup(round: Round): Group {
+  function getGroup(round: Round): RoundGroup {
     return round.opensAt > now ? 'upcoming' : getRoundState(round, now);
   }
 

@@ -8,19 +8,19 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
 import { useState, type ReactElement } from 'react';
 import { useTranslate } from '../../session/use-account';
-import { useCurrentUser, useRecordTable, useStoredRecord } from '../../session/use-records';
+import { useCurrentUser, useStoredRecord } from '../../session/use-records';
 import { useSaveRecord } from '../../session/use-save-record';
-import { ListCard } from '../../ui/card';
 import { FactList } from '../../ui/fact-list';
+import { ListSection } from '../../ui/list-section';
 import { goBack } from '../../ui/navigation';
 import { ArchiveSheet } from '../../ui/records/archive-sheet';
 import { RecordHeading } from '../../ui/records/record-heading';
 import { RecordLoader } from '../../ui/records/record-loader';
 import { ActionFooter } from '../../ui/screens/action-footer';
 import { Screen } from '../../ui/screens/screen';
-import { Section } from '../../ui/section';
 import { joinFacts } from '../../ui/text';
 import { useRouteLabelsMenuItem } from '../exports/export-actions';
+import { useUserNameFormatter } from '../users/use-user-name-formatter';
 import { CheckpointLinks } from './checkpoint-links';
 import { CheckpointRow, RouteStateBadge } from './route-rows';
 import { formatSchedule } from './route-text';
@@ -28,13 +28,13 @@ import { NextRoundNotice } from './schedule-fields';
 
 function RouteDetail({ route }: { route: Route }): ReactElement {
   const t = useTranslate();
-  const users = useRecordTable('user');
+  const formatNames = useUserNameFormatter();
   const area = useStoredRecord('area', route.areaId);
   const saveRoute = useSaveRecord('route', route);
   const labelsMenuItem = useRouteLabelsMenuItem(route);
-  const [isArchiving, setIsArchiving] = useState(false);
+  const [isArchiveSheetOpen, setIsArchiveSheetOpen] = useState(false);
   const canEdit = canEditRoutes(useCurrentUser()) && route.archivedAt === null;
-  const assigneeNames = route.assigneeIds.map((userId) => users.get(userId)?.name).join(t('common.listSeparator'));
+  const assigneeNames = formatNames(...route.assigneeIds);
   const editButton = { label: t('routes.edit'), icon: Pencil, onPress: () => router.push(`/routes/${route.id}/edit`) };
   return (
     <Screen
@@ -50,7 +50,7 @@ function RouteDetail({ route }: { route: Route }): ReactElement {
           label: t('routes.archive'),
           icon: Archive,
           isDestructive: true,
-          onPress: () => setIsArchiving(true),
+          onPress: () => setIsArchiveSheetOpen(true),
         },
       ]}
       footer={canEdit && <ActionFooter buttons={[editButton]} />}
@@ -60,22 +60,20 @@ function RouteDetail({ route }: { route: Route }): ReactElement {
       </RecordHeading>
       {isRouteActive(route) && <NextRoundNotice schedule={route} />}
       <FactList facts={[{ label: t('routes.assignees'), value: assigneeNames || t('routes.supervisorsOnly') }]} />
-      <Section title={t('routes.checkpoints')}>
-        <ListCard>
-          {route.checkpoints.map((checkpoint, index) => (
-            <CheckpointRow key={checkpoint.id} checkpoint={checkpoint} index={index} />
-          ))}
-        </ListCard>
-      </Section>
+      <ListSection title={t('routes.checkpoints')}>
+        {route.checkpoints.map((checkpoint, index) => (
+          <CheckpointRow key={checkpoint.id} checkpoint={checkpoint} index={index} />
+        ))}
+      </ListSection>
       <CheckpointLinks sources={route.checkpoints} />
-      {isArchiving && (
+      {isArchiveSheetOpen && (
         <ArchiveSheet
           recordType="route"
           recordId={route.id}
           title={t('routes.archive')}
           text={t('routes.archiveText')}
           onArchived={goBack}
-          onClose={() => setIsArchiving(false)}
+          onClose={() => setIsArchiveSheetOpen(false)}
         />
       )}
     </Screen>

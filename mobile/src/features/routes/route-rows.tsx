@@ -7,6 +7,7 @@ import { Badge } from '../../ui/badge';
 import { IconTile } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
 import { openRecord } from '../../ui/navigation';
+import { BadgeLine } from '../../ui/records/badge-line';
 import { RECORD_ICONS } from '../../ui/records/record-icons';
 import { joinFacts, Text } from '../../ui/text';
 import { formatCheckpointRule, formatSchedule } from './route-text';
@@ -26,11 +27,16 @@ export function RouteRow({ route }: { route: Route }): ReactElement {
   return (
     <ListRow
       title={route.name}
-      subtitle={joinFacts(formatSchedule(route, t), t('routes.checkpointCount', { count: route.checkpoints.length }))}
       leading={<IconTile icon={RECORD_ICONS.route} />}
-      trailing={!isRouteActive(route) && <RouteStateBadge route={route} />}
+      hasChevron={false}
       onPress={() => openRecord('route', route.id)}
-    />
+    >
+      <BadgeLine
+        text={joinFacts(formatSchedule(route, t), t('routes.checkpointCount', { count: route.checkpoints.length }))}
+      >
+        {!isRouteActive(route) && <RouteStateBadge route={route} />}
+      </BadgeLine>
+    </ListRow>
   );
 }
 

@@ -4,9 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslate } from '../../session/use-account';
 import { useStoredRecord } from '../../session/use-records';
 import { useTimeFormatter } from '../../session/use-time-formatter';
-import { ListCard } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
-import { Section } from '../../ui/section';
+import { ListSection } from '../../ui/list-section';
 import { joinFacts, Text } from '../../ui/text';
 
 function EntryRow({ entry }: { entry: WorkOrderEntry }): ReactElement {
@@ -24,19 +23,16 @@ function EntryRow({ entry }: { entry: WorkOrderEntry }): ReactElement {
   );
 }
 
-export function WorkOrderEntries({ workOrder }: { workOrder: WorkOrder }): ReactElement | null {
+export function WorkOrderEntries({ workOrder }: { workOrder: WorkOrder }): ReactElement {
   const t = useTranslate();
-  if (workOrder.entries.length === 0) return null;
   return (
-    <Section
+    <ListSection
       title={t('workOrders.log.title')}
       detail={t('time.hours', { hours: formatDecimal(workOrder.labourHours) })}
     >
-      <ListCard>
-        {workOrder.entries.map((entry) => (
-          <EntryRow key={entry.id} entry={entry} />
-        ))}
-      </ListCard>
-    </Section>
+      {workOrder.entries.map((entry) => (
+        <EntryRow key={entry.id} entry={entry} />
+      ))}
+    </ListSection>
   );
 }

@@ -1,7 +1,7 @@
 import type { WorkOrderState } from '@plant-safety/domain/work-orders/work-order-schema';
 import type { ReactElement } from 'react';
 import { useTranslate } from '../../session/use-account';
-import { StageProgress } from '../permits/stage-progress';
+import { StageProgress } from '../../ui/stage-progress';
 
 const STAGES = ['requested', 'started', 'completed', 'closed'] as const;
 const REACHED_STAGE_COUNTS = { open: 1, assigned: 1, in_progress: 2, done: 3, verified: 4 };

@@ -9,11 +9,12 @@ import { IconTile } from '../../ui/icon';
 import { Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { openRecord } from '../../ui/navigation';
+import { BadgeLine } from '../../ui/records/badge-line';
 import { RECORD_ICONS } from '../../ui/records/record-icons';
 import { RowThumbnail } from '../../ui/records/row-thumbnail';
 import { SendStatusBadge } from '../../ui/records/send-status-badge';
 import { StatusLine, type StatusDetail } from '../../ui/records/status-line';
-import { joinFacts, Text } from '../../ui/text';
+import { Text } from '../../ui/text';
 import { WorkOrderPriorityBadge, WorkOrderStateBadge } from './work-order-badges';
 
 function useDeadlineDetail(workOrder: WorkOrder): StatusDetail {
@@ -53,17 +54,15 @@ export const WorkOrderRow = memo(function WorkOrderRow({ workOrder }: { workOrde
 /** Links to the work order from another record's detail screen. */
 export function WorkOrderLinkRow({ workOrder }: { workOrder: WorkOrder }): ReactElement {
   const t = useTranslate();
-  const isOpen = isWorkOrderOpen(workOrder);
   return (
     <ListRow
       title={workOrder.title}
-      subtitle={joinFacts(
-        workOrder.number ?? t('workOrders.workOrder'),
-        isOpen && t(`workOrders.states.${workOrder.state}`),
-      )}
-      leading={<IconTile icon={RECORD_ICONS.work_order} tone={isOpen ? 'info' : 'neutral'} />}
-      trailing={!isOpen && <WorkOrderStateBadge state={workOrder.state} />}
+      leading={<IconTile icon={RECORD_ICONS.work_order} tone={isWorkOrderOpen(workOrder) ? 'info' : 'neutral'} />}
       onPress={() => openRecord('work_order', workOrder.id)}
-    />
+    >
+      <BadgeLine text={workOrder.number ?? t('workOrders.workOrder')}>
+        <WorkOrderStateBadge state={workOrder.state} />
+      </BadgeLine>
+    </ListRow>
   );
 }

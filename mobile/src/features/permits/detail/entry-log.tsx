@@ -10,17 +10,16 @@ import { useState, type ReactElement } from 'react';
 import { useTranslate } from '../../../session/use-account';
 import { useSession } from '../../../session/use-session';
 import { useTimeFormatter } from '../../../session/use-time-formatter';
-import { Avatar } from '../../../ui/avatar';
 import { Button } from '../../../ui/button';
 import { Card, ListCard } from '../../../ui/card';
+import { TextEntrySheet } from '../../../ui/forms/text-entry-sheet';
 import { playHaptic } from '../../../ui/haptics';
-import { Icon, IconTile } from '../../../ui/icon';
+import { Icon } from '../../../ui/icon';
 import { Row } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
 import { Section, TextLink } from '../../../ui/section';
 import { Text } from '../../../ui/text';
 import { permitCommands } from '../permit-commands';
-import { TextEntrySheet } from '../text-entry-sheet';
 
 const COLLAPSED_ROW_COUNT = 4;
 const DOUBLE_TAP_INTERVAL_MS = 1000;
@@ -66,7 +65,6 @@ export function EntryLog({ permit, now }: { permit: Permit; now: Instant }): Rea
                   ? t('permits.entries.insideSince', { time: formatShortDateTime(occupant.at) })
                   : t('permits.entries.outside')
               }
-              leading={<Avatar name={name} />}
               trailing={
                 (isActive || occupant) && (
                   <Button
@@ -80,16 +78,16 @@ export function EntryLog({ permit, now }: { permit: Permit; now: Instant }): Rea
             />
           );
         })}
-        {isActive && (
-          <ListRow
-            title={t('permits.entries.addPerson')}
-            titleColor="brand"
-            leading={<IconTile icon={UserPlus} size={36} />}
-            hasChevron={false}
-            onPress={() => setIsSheetOpen(true)}
-          />
-        )}
       </ListCard>
+      {isActive && (
+        <Button
+          compact
+          variant="tinted"
+          icon={UserPlus}
+          label={t('permits.entries.addPerson')}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      )}
       {entries.length > 0 && (
         <Card>
           {visibleEntries.map(({ id, name, direction, at }) => (

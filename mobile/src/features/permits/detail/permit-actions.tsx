@@ -38,6 +38,7 @@ interface PermitActions {
   buttons: ButtonProps[];
   menuItems: (MenuItem | false)[];
   sheet: ReactElement | null;
+  openSheet(name: PermitSheetName): void;
 }
 
 /** The narrow button beside the primary one. */
@@ -63,6 +64,12 @@ export function usePermitActions(view: PermitView): PermitActions {
     showSuccessToast(t('permits.actions.submitted'));
   }
 
+  const submitAction = { label: t('permits.actions.submit'), icon: Send, onPress: submitDraft };
+  const editAction = {
+    label: t('permits.form.editTitle'),
+    icon: Pencil,
+    onPress: () => router.push(`/permits/${permit.id}/edit`),
+  };
   const gasTestAction = createSheetAction('gasTest', 'permits.gasTest.record', Wind);
   const suspendAction = createSheetAction('suspend', 'permits.actions.suspend', Hand);
   const startAction = createSheetAction(
@@ -78,18 +85,23 @@ export function usePermitActions(view: PermitView): PermitActions {
   const canClose = canClosePermit(user, permit, now);
 
   function listRequesterButtons(): ButtonProps[] {
-    if (state === 'draft')
-      return [toSecondaryButton(startAction), { label: t('permits.actions.submit'), icon: Send, onPress: submitDraft }];
+    if (state === 'draft') {
+      const needsEdit = blockers.some(({ code }) => code === 'attendant_required' || code === 'window_ended');
+      return [toSecondaryButton(startAction), needsEdit ? editAction : submitAction];
+    }
     if (blockers.some(isGasBlocker)) return [toSecondaryButton(startAction), gasTestAction];
     return [blockers.length > 0 ? toSecondaryButton(startAction) : startAction];
   }
 
   function listActiveButtons(): ButtonProps[] {
     const suspendButton: ButtonProps = { ...suspendAction, variant: 'dangerTinted' };
-    if (listGroupPermits(view).some((groupPermit) => isRetestDue(groupPermit, now)))
-      return [suspendButton, gasTestAction];
+    // The short label keeps both buttons on one line at 320 pt.
+    const gasTestButton = { ...gasTestAction, label: t('permits.gasTest.retest') };
+    if (listGroupPermits(view).some((groupPermit) => isRetestDue(groupPermit, now))) {
+      return [suspendButton, gasTestButton];
+    }
     if (requiresGasTest(permit.type) && user.id !== permit.requesterId) {
-      return [suspendButton, toSecondaryButton(gasTestAction)];
+      return [suspendButton, toSecondaryButton(gasTestButton)];
     }
     return canClose ? [suspendButton, toSecondaryButton(closeAction)] : [suspendButton];
   }
@@ -101,8 +113,9 @@ export function usePermitActions(view: PermitView): PermitActions {
         createSheetAction('approve', 'permits.actions.approve', Check),
       ];
     }
-    if (canReleasePermit(user, permit, plantManagerId, now))
+    if (canReleasePermit(user, permit, plantManagerId, now)) {
       return [createSheetAction('release', 'permits.actions.release', LockOpen)];
+    }
     if (canPreparePermit(user, permit, now)) return listRequesterButtons();
     if (state === 'active') return listActiveButtons();
     if (state === 'expired') return canClose ? [closeAction] : [];
@@ -113,11 +126,7 @@ export function usePermitActions(view: PermitView): PermitActions {
   return {
     buttons: listButtons(),
     menuItems: [
-      canEditPermit(user, permit) && {
-        label: t('permits.form.editTitle'),
-        icon: Pencil,
-        onPress: () => router.push(`/permits/${permit.id}/edit`),
-      },
+      canEditPermit(user, permit) && editAction,
       isPermitOpen(permit, now) && gasTestAction,
       state === 'suspended' && !permit.needsRelease && user.id !== permit.requesterId && suspendAction,
       canClose && closeAction,
@@ -127,6 +136,9 @@ export function usePermitActions(view: PermitView): PermitActions {
         isDestructive: true,
       },
     ],
-    sheet: sheetName && <PermitSheet name={sheetName} view={view} onClose={() => setSheetName(null)} />,
+    sheet: sheetName && (
+      <PermitSheet name={sheetName} view={view} onOpenSheet={setSheetName} onClose={() => setSheetName(null)} />
+    ),
+    openSheet: setSheetName,
   };
 }

@@ -1,3 +1,4 @@
+import type { Hazard } from '@plant-safety/domain/hazards/hazard-schema';
 import type { Permit } from '@plant-safety/domain/permits/permit-schema';
 import { getEffectiveState } from '@plant-safety/domain/permits/permit-status';
 import type { RecordType } from '@plant-safety/domain/records/resource-paths';
@@ -10,6 +11,7 @@ import { useTranslate } from '../../../session/use-account';
 import { ListCard } from '../../../ui/card';
 import { openRecord } from '../../../ui/navigation';
 import { Notice } from '../../../ui/notice';
+import type { Tone } from '../../../ui/theme';
 import { HazardLinkRow } from '../../hazards/hazard-rows';
 import { PermitLinkRow } from '../permit-rows';
 import { formatPermitName } from '../permit-text';
@@ -23,6 +25,10 @@ function formatOverlap(permits: Permit[], now: Instant, t: Translate): string {
   const state = getEffectiveState(permit, now);
   if (state === 'expired') return t('permits.notices.expiredOverlap', parameters);
   return t(state === 'active' ? 'permits.notices.activeOverlap' : 'permits.notices.overlap', parameters);
+}
+
+function getHazardTone(hazards: Hazard[]): Tone {
+  return hazards.some(({ grade }) => grade === 'major') ? 'danger' : 'warning';
 }
 
 /** Overlapping work and open hazards. A tap opens a single record, or lists several. */
@@ -55,7 +61,7 @@ export function PermitConflicts({ view: { permit, now } }: { view: PermitView })
       )}
       {hazards.length > 0 && (
         <Notice
-          tone={hazards.some(({ grade }) => grade === 'major') ? 'danger' : 'warning'}
+          tone={getHazardTone(hazards)}
           icon={TriangleAlert}
           title={t('permits.notices.hazards', { count: hazards.length })}
           onPress={() => showRecords('hazard', hazards)}
@@ -88,7 +94,7 @@ export function ConflictSummary({ view: { permit, now } }: { view: PermitView })
       )}
       {hazards.length > 0 && (
         <Notice
-          tone="warning"
+          tone={getHazardTone(hazards)}
           icon={TriangleAlert}
           title={t('permits.notices.hazards', { count: hazards.length })}
           text={hazards.map(({ title }) => title).join('\n')}

@@ -1,7 +1,11 @@
 import { listGroupPermits } from '@plant-safety/domain/permits/permit-group';
 import type { Permit } from '@plant-safety/domain/permits/permit-schema';
-import { isPermitOpen, listUndecidedApproverIds, PREPARATION_STATES } from '@plant-safety/domain/permits/permit-status';
-import { router } from 'expo-router';
+import {
+  isPermitOpen,
+  listUndecidedApproverIds,
+  needsCloseOut,
+  PREPARATION_STATES,
+} from '@plant-safety/domain/permits/permit-status';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import type { ReactElement } from 'react';
 import { useTranslate } from '../../../session/use-account';
@@ -20,12 +24,13 @@ import { ActionFooter } from '../../../ui/screens/action-footer';
 import { Screen } from '../../../ui/screens/screen';
 import { joinFacts } from '../../../ui/text';
 import { EquipmentLinkRow } from '../../equipment/equipment-rows';
+import { PermitShareButton } from '../../exports/export-actions';
+import { useUserNameFormatter } from '../../users/use-user-name-formatter';
 import { WorkOrderLinkRow } from '../../work-orders/work-order-rows';
 import { GasTestLog } from '../gas-tests/gas-test-log';
 import { PermitStateBadge, PermitTypeBadge } from '../permit-badges';
+import { openPermitMeasures } from '../permit-navigation';
 import { formatGradeReason, formatWindow } from '../permit-text';
-import { useUserNameFormatter } from '../use-permits';
-import { PermitShareButton } from '../../exports/export-actions';
 import { EntryLog } from './entry-log';
 import { usePermitActions } from './permit-actions';
 import { PermitConflicts } from './permit-conflicts';
@@ -33,17 +38,27 @@ import { PermitNotices } from './permit-notices';
 import { PermitApprovals, PermitCrew } from './permit-people';
 import { PermitProgress } from './permit-progress';
 import { StartConditions } from './start-conditions';
+import { StopWorkBanner } from './stop-work-banner';
 import { usePermitView, type PermitView } from './use-permit-view';
 
 function useWaitingText({ permit, state, now }: PermitView): string | null {
   const t = useTranslate();
   const formatNames = useUserNameFormatter();
-  if (!isPermitOpen(permit, now)) return null;
-  if (state === 'pending')
-    return t('permits.conditions.awaitsApproval', { names: formatNames(...listUndecidedApproverIds(permit)) });
-  if (state === 'suspended' && permit.needsRelease)
-    return t('permits.notices.awaitsUser', { name: formatNames(...permit.approverIds) });
-  return t('permits.notices.awaitsUser', { name: formatNames(permit.requesterId) });
+  const requester = { name: formatNames(permit.requesterId) };
+  switch (state) {
+    case 'draft':
+      return t('permits.waiting.submission', requester);
+    case 'pending':
+      return t('permits.conditions.awaitsApproval', { names: formatNames(...listUndecidedApproverIds(permit)) });
+    case 'approved':
+      return t('permits.waiting.start', requester);
+    case 'suspended':
+      return permit.needsRelease
+        ? t('permits.waiting.release', { names: formatNames(...permit.approverIds) })
+        : t('permits.waiting.resumption', requester);
+    default:
+      return needsCloseOut(permit, now) ? t('permits.waiting.closeOut', requester) : null;
+  }
 }
 
 function PermitDetail({ permit }: { permit: Permit }): ReactElement {
@@ -52,25 +67,30 @@ function PermitDetail({ permit }: { permit: Permit }): ReactElement {
   const area = useStoredRecord('area', permit.areaId);
   const workOrder = useRecord('work_order', permit.workOrderId).record;
   const view = usePermitView(permit);
-  const { buttons, menuItems, sheet } = usePermitActions(view);
+  const { buttons, menuItems, sheet, openSheet } = usePermitActions(view);
   const waitingText = useWaitingText(view);
   const { state, now } = view;
+  const isInPreparation = PREPARATION_STATES.includes(state);
   const confinedSpace = listGroupPermits(view).find(
     ({ type, startedAt, entries }) => type === 'confined_space' && (startedAt !== null || entries.length > 0),
   );
   const gradeText = permit.grade && joinFacts(t(`permits.grade.names.${permit.grade}`), formatGradeReason(permit, t));
 
   return (
-    // A new state resets the scroll offset, so that "Stop work" is never out of view.
     <>
       <Screen
-        headerAction={<PermitShareButton permit={permit} />}
+        // A new state resets the scroll offset, so that "Stop work" is never out of view.
         key={state}
         title={permit.number}
+        headerAction={<PermitShareButton permit={permit} />}
         menuItems={menuItems}
         footer={<ActionFooter buttons={buttons} waitingText={waitingText} />}
       >
-        <RecordHeading title={permit.description} subtitle={joinFacts(area?.name, formatWindow(permit, timeFormatter))}>
+        <StopWorkBanner view={view} />
+        <RecordHeading
+          title={permit.description}
+          subtitle={joinFacts(area?.name, formatWindow(permit, timeFormatter, t))}
+        >
           <PermitTypeBadge permit={permit} />
           <PermitStateBadge permit={permit} now={now} />
           <SendStatusBadge recordId={permit.id} />
@@ -79,9 +99,9 @@ function PermitDetail({ permit }: { permit: Permit }): ReactElement {
         <PermitNotices view={view} />
         {confinedSpace && <EntryLog permit={confinedSpace} now={now} />}
         {isPermitOpen(permit, now) && <PermitConflicts view={view} />}
-        {PREPARATION_STATES.includes(state) && <StartConditions view={view} />}
+        {isInPreparation && <StartConditions view={view} onRecordGasTest={() => openSheet('gasTest')} />}
         <PermitApprovals permit={permit} />
-        <GasTestLog permit={permit} />
+        <GasTestLog gasTests={permit.gasTests} blockers={isInPreparation ? view.blockers : []} />
         <PermitCrew view={view} />
         <FactList
           facts={[
@@ -90,11 +110,11 @@ function PermitDetail({ permit }: { permit: Permit }): ReactElement {
           ]}
         />
         <ListCard>
-          {!PREPARATION_STATES.includes(state) && (
+          {!isInPreparation && (
             <ListRow
               title={t('permits.measures.title')}
               leading={<IconTile icon={ClipboardCheck} />}
-              onPress={() => router.push(`/permits/${permit.id}/measures`)}
+              onPress={() => openPermitMeasures(permit.id)}
             />
           )}
           {permit.equipmentId !== null && <EquipmentLinkRow equipmentId={permit.equipmentId} />}

@@ -9,13 +9,12 @@ import { usePlant, useStoredRecord } from '../../../session/use-records';
 import { useTimeFormatter } from '../../../session/use-time-formatter';
 import { Avatar } from '../../../ui/avatar';
 import { Badge } from '../../../ui/badge';
-import { ListCard } from '../../../ui/card';
 import { IconTile } from '../../../ui/icon';
 import { ListRow } from '../../../ui/list-row';
-import { Section } from '../../../ui/section';
+import { ListSection } from '../../../ui/list-section';
 import { joinFacts } from '../../../ui/text';
+import { useUserNameFormatter } from '../../users/use-user-name-formatter';
 import { formatApproverRoles } from '../permit-text';
-import { useUserNameFormatter } from '../use-permits';
 import { WorkerRow } from '../worker-row';
 import type { PermitView } from './use-permit-view';
 
@@ -49,26 +48,23 @@ function ApproverRow({ permit, approverId }: { permit: Permit; approverId: strin
   );
 }
 
-export function PermitApprovals({ permit }: { permit: Permit }): ReactElement | null {
+export function PermitApprovals({ permit }: { permit: Permit }): ReactElement {
   const t = useTranslate();
-  if (permit.approverIds.length + permit.unfilledRoles.length === 0) return null;
   return (
-    <Section title={t('permits.people.approvals')}>
-      <ListCard>
-        {permit.approverIds.map((approverId) => (
-          <ApproverRow key={approverId} permit={permit} approverId={approverId} />
-        ))}
-        {permit.unfilledRoles.map((role) => (
-          <ListRow
-            key={role}
-            title={formatApproverRoles([role], t)}
-            subtitle={t('permits.people.unfilledText')}
-            leading={<IconTile icon={UserX} size={36} />}
-            trailing={<Badge tone="warning" label={t('permits.people.unfilled')} />}
-          />
-        ))}
-      </ListCard>
-    </Section>
+    <ListSection title={t('permits.people.approvals')}>
+      {permit.approverIds.map((approverId) => (
+        <ApproverRow key={approverId} permit={permit} approverId={approverId} />
+      ))}
+      {permit.unfilledRoles.map((role) => (
+        <ListRow
+          key={role}
+          title={formatApproverRoles([role], t)}
+          subtitle={t('permits.people.unfilledText')}
+          leading={<IconTile icon={UserX} size={36} />}
+          trailing={<Badge tone="warning" label={t('permits.people.unfilled')} />}
+        />
+      ))}
+    </ListSection>
   );
 }
 
@@ -79,28 +75,26 @@ export function PermitCrew({ view: { permit, facts, now } }: { view: PermitView 
   const requesterName = formatNames(permit.requesterId);
   const attendantName = formatNames(permit.attendantId);
   return (
-    <Section title={t('permits.people.title')}>
-      <ListCard>
+    <ListSection title={t('permits.people.title')}>
+      <ListRow
+        title={requesterName}
+        subtitle={t('permits.people.requester')}
+        leading={<Avatar name={requesterName} />}
+      />
+      {attendantName !== '' && (
         <ListRow
-          title={requesterName}
-          subtitle={t('permits.people.requester')}
-          leading={<Avatar name={requesterName} />}
+          title={attendantName}
+          subtitle={t('permits.people.attendant')}
+          leading={<Avatar name={attendantName} />}
         />
-        {attendantName !== '' && (
-          <ListRow
-            title={attendantName}
-            subtitle={t('permits.people.attendant')}
-            leading={<Avatar name={attendantName} />}
-          />
-        )}
-        {permit.workers.map((worker) => (
-          <WorkerRow
-            key={getWorkerKey(worker)}
-            worker={worker}
-            status={isPermitOpen(permit, now) ? getWorkerCertificateStatus(worker, facts) : null}
-          />
-        ))}
-      </ListCard>
-    </Section>
+      )}
+      {permit.workers.map((worker) => (
+        <WorkerRow
+          key={getWorkerKey(worker)}
+          worker={worker}
+          status={isPermitOpen(permit, now) ? getWorkerCertificateStatus(worker, facts) : null}
+        />
+      ))}
+    </ListSection>
   );
 }

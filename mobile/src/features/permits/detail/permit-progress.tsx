@@ -2,7 +2,7 @@ import type { PermitState } from '@plant-safety/domain/permits/permit-schema';
 import type { MessageKey } from '@plant-safety/locales/translator';
 import type { ReactElement } from 'react';
 import { useTranslate } from '../../../session/use-account';
-import { StageProgress } from '../stage-progress';
+import { StageProgress } from '../../../ui/stage-progress';
 
 const STAGE_KEYS: MessageKey[] = [
   'permits.notices.requested',

@@ -26,12 +26,12 @@ import type { PermitView } from './use-permit-view';
 
 export type PermitSheetName = 'approve' | 'reject' | 'cancel' | 'start' | 'gasTest' | 'suspend' | 'release' | 'close';
 
-interface SheetOwnerProps {
+interface PermitSheetProps {
   view: PermitView;
   onClose(): void;
 }
 
-interface CommandSheetProps extends SheetOwnerProps, Pick<FormSheetProps, 'title' | 'isDestructive'> {
+interface CommandSheetProps extends PermitSheetProps, Pick<FormSheetProps, 'title' | 'isDestructive'> {
   action: string;
   /** Defaults to `title`. */
   submitLabel?: string;
@@ -70,19 +70,20 @@ function CommandSheet({
   );
 }
 
-function ApprovalSheet(props: SheetOwnerProps): ReactElement {
+function ApprovalSheet(props: PermitSheetProps): ReactElement {
   const t = useTranslate();
   const { permit, blockers } = props.view;
   const describeBlockers = useBlockerDescriber(props.view);
   const warnings = blockers.filter(({ code }) => code === 'gas_test_failed' || code === 'certificate_expired');
-  const text = joinFacts(t(`permits.types.${permit.type}`), permit.location, formatWindow(permit, useTimeFormatter()));
+  const scopeText = joinFacts(t(`permits.types.${permit.type}`), permit.location);
+  const windowText = formatWindow(permit, useTimeFormatter(), t);
   return (
     <CommandSheet
       {...props}
       action="approve"
       title={t('permits.actions.approveTitle', { number: permit.number })}
       submitLabel={t('permits.actions.approve')}
-      text={text}
+      text={`${scopeText}\n${windowText}`}
     >
       <ConditionList conditions={describeBlockers(warnings)} />
       <ConflictSummary view={props.view} />
@@ -90,15 +91,16 @@ function ApprovalSheet(props: SheetOwnerProps): ReactElement {
   );
 }
 
-function CloseSheet({ view, onClose }: SheetOwnerProps): ReactElement {
+function CloseSheet({ view, onClose }: PermitSheetProps): ReactElement {
   const t = useTranslate();
   const language = useAccount((account) => account.language);
   const title = t(view.state === 'expired' ? 'permits.actions.closeOut' : 'permits.actions.close');
   const blockerCode = findCloseBlocker(view, view.now);
-  if (!blockerCode)
+  if (!blockerCode) {
     return (
       <CommandSheet view={view} action="close" title={title} text={t('permits.actions.closeText')} onClose={onClose} />
     );
+  }
   return (
     <Sheet
       title={title}
@@ -110,7 +112,13 @@ function CloseSheet({ view, onClose }: SheetOwnerProps): ReactElement {
   );
 }
 
-export function PermitSheet({ name, ...props }: SheetOwnerProps & { name: PermitSheetName }): ReactElement {
+interface NamedSheetProps extends PermitSheetProps {
+  name: PermitSheetName;
+  /** Replaces this sheet. */
+  onOpenSheet(name: PermitSheetName): void;
+}
+
+export function PermitSheet({ name, onOpenSheet, ...props }: NamedSheetProps): ReactElement {
   const t = useTranslate();
   const { view, onClose } = props;
   const { queueCommand } = useSession();
@@ -119,7 +127,7 @@ export function PermitSheet({ name, ...props }: SheetOwnerProps & { name: Permit
     case 'approve':
       return <ApprovalSheet {...props} />;
     case 'start':
-      return <StartSheet {...props} />;
+      return <StartSheet {...props} onRecordGasTest={() => onOpenSheet('gasTest')} />;
     case 'gasTest':
       return <GasTestSheet group={view} onClose={onClose} />;
     case 'close':

@@ -2,19 +2,20 @@ import { requiresGasTest } from '@plant-safety/domain/permits/gas-test-status';
 import { listJointPermits } from '@plant-safety/domain/permits/permit-group';
 import { isMeasureComplete, listUndecidedApproverIds } from '@plant-safety/domain/permits/permit-status';
 import { isGasBlocker, type StartBlocker } from '@plant-safety/domain/permits/start-blockers';
-import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import type { ReactElement } from 'react';
 import { useTranslate } from '../../../session/use-account';
+import { useCurrentUser } from '../../../session/use-records';
 import { useTimeFormatter } from '../../../session/use-time-formatter';
 import { ListCard } from '../../../ui/card';
 import { Icon } from '../../../ui/icon';
 import { ListRow } from '../../../ui/list-row';
 import { Section } from '../../../ui/section';
 import { joinFacts } from '../../../ui/text';
+import { useUserNameFormatter } from '../../users/use-user-name-formatter';
+import { openPermitMeasures } from '../permit-navigation';
 import { formatGasReading } from '../permit-text';
-import { useUserNameFormatter } from '../use-permits';
 import type { PermitView } from './use-permit-view';
 
 interface Condition {
@@ -24,10 +25,20 @@ interface Condition {
   onPress?(): void;
 }
 
+/** What a press on a gas blocker or on the unchecked measures does. */
+interface BlockerHandlers {
+  onRecordGasTest?(): void;
+  onOpenMeasures?(): void;
+}
+
 /** Returns a function that describes blockers. Those that both permits of a pair have appear once. */
-export function useBlockerDescriber(view: PermitView): (blockers: StartBlocker[]) => Condition[] {
+export function useBlockerDescriber(
+  view: PermitView,
+  { onRecordGasTest, onOpenMeasures }: BlockerHandlers = {},
+): (blockers: StartBlocker[]) => Condition[] {
   const t = useTranslate();
   const formatNames = useUserNameFormatter();
+  const user = useCurrentUser();
   const { formatDate, formatShortDateTime } = useTimeFormatter();
   const permits = listJointPermits(view);
 
@@ -52,7 +63,7 @@ export function useBlockerDescriber(view: PermitView): (blockers: StartBlocker[]
         const count = permits
           .flatMap(({ measures }) => measures)
           .filter((measure) => !isMeasureComplete(measure)).length;
-        return { title: t('permits.conditions.measuresUnchecked', { count }) };
+        return { title: t('permits.conditions.measuresUnchecked', { count }), onPress: onOpenMeasures };
       }
       case 'certificate_expired':
         return {
@@ -62,8 +73,9 @@ export function useBlockerDescriber(view: PermitView): (blockers: StartBlocker[]
       case 'not_approved': {
         if (blocker.state === 'draft') return { title: t('permits.conditions.notSubmitted') };
         if (blocker.state !== 'pending') return { title: t(`permits.states.${blocker.state}`) };
-        const names = formatNames(...permits.flatMap(listUndecidedApproverIds));
-        return { title: t('permits.conditions.awaitsApproval', { names }) };
+        const approverIds = permits.flatMap(listUndecidedApproverIds);
+        if (approverIds.includes(user.id)) return { title: t('permits.conditions.awaitsMyApproval') };
+        return { title: t('permits.conditions.awaitsApproval', { names: formatNames(...approverIds) }) };
       }
       case 'release_required': {
         const names = formatNames(
@@ -85,7 +97,9 @@ export function useBlockerDescriber(view: PermitView): (blockers: StartBlocker[]
   }
 
   return (blockers) => {
-    const conditions = blockers.map(describeBlocker);
+    const conditions = blockers.map((blocker) =>
+      isGasBlocker(blocker) ? { ...describeBlocker(blocker), onPress: onRecordGasTest } : describeBlocker(blocker),
+    );
     return [...new Map(conditions.map((condition) => [getConditionKey(condition), condition])).values()];
   };
 }
@@ -109,10 +123,16 @@ export function ConditionList({ conditions }: { conditions: Condition[] }): Reac
 }
 
 /** What is done and what is missing before a start or a resumption, gas first. */
-export function StartConditions({ view }: { view: PermitView }): ReactElement {
+export function StartConditions({
+  view,
+  onRecordGasTest,
+}: {
+  view: PermitView;
+  onRecordGasTest(): void;
+}): ReactElement {
   const t = useTranslate();
   const formatNames = useUserNameFormatter();
-  const describeBlockers = useBlockerDescriber(view);
+  const describeBlockers = useBlockerDescriber(view, { onRecordGasTest });
   const { permit, blockers, state } = view;
   const permits = listJointPermits(view);
 
@@ -124,7 +144,7 @@ export function StartConditions({ view }: { view: PermitView }): ReactElement {
   const total = permits.flatMap(({ measures }) => measures).length;
   const [measureCondition = { isMet: true, title: t('permits.conditions.measuresChecked', { total }) }] =
     describeBlockers(blockers.filter(({ code }) => code === 'measures_unchecked'));
-  conditions.push({ ...measureCondition, onPress: () => router.push(`/permits/${permit.id}/measures`) });
+  conditions.push({ ...measureCondition, onPress: () => openPermitMeasures(permit.id) });
 
   conditions.push(
     ...describeBlockers(blockers.filter((blocker) => !isGasBlocker(blocker) && blocker.code !== 'measures_unchecked')),

@@ -8,19 +8,31 @@ import { playHaptic } from '../../../ui/haptics';
 import { CheckRow } from '../../../ui/list-row';
 import { Sheet } from '../../../ui/sheets/sheet';
 import { OfflineNotice } from '../offline-notice';
+import { openPermitMeasures } from '../permit-navigation';
 import { usePermitCommand } from '../use-permits';
 import { ConflictSummary } from './permit-conflicts';
 import { ConditionList, useBlockerDescriber } from './start-conditions';
 import type { PermitView } from './use-permit-view';
 
+interface StartSheetProps {
+  view: PermitView;
+  onRecordGasTest(): void;
+  onClose(): void;
+}
+
 /** Lists every blocker. Without one, it asks for the briefing and then starts or resumes the work. */
-export function StartSheet({ view, onClose }: { view: PermitView; onClose(): void }): ReactElement {
+export function StartSheet({ view, onRecordGasTest, onClose }: StartSheetProps): ReactElement {
   const t = useTranslate();
   const sendCommand = usePermitCommand(view.permit);
-  const describeBlockers = useBlockerDescriber(view);
+  const describeBlockers = useBlockerDescriber(view, { onRecordGasTest, onOpenMeasures: openMeasures });
   const [isResumption] = useState(view.state === 'suspended');
   const [briefingConfirmed, setBriefingConfirmed] = useState(false);
   const [showsError, setShowsError] = useState(false);
+
+  function openMeasures(): void {
+    onClose();
+    openPermitMeasures(view.permit.id);
+  }
 
   async function startWork(): Promise<void> {
     if (!briefingConfirmed) return setShowsError(true);

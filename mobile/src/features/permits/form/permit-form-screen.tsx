@@ -5,7 +5,7 @@ import { useCurrentUser, useStoredRecord } from '../../../session/use-records';
 import { useDefaultAreaId } from '../../areas/use-areas';
 import type { PermitPrefill } from '../permit-navigation';
 import { PermitForm } from './permit-form';
-import { getNewPermitValues } from './permit-values';
+import { getDefaultLocation, getNewPermitValues } from './permit-values';
 
 export function PermitFormScreen({ prefill }: { prefill: PermitPrefill }): ReactElement {
   const t = useTranslate();
@@ -14,7 +14,7 @@ export function PermitFormScreen({ prefill }: { prefill: PermitPrefill }): React
   const defaultValues = {
     ...getNewPermitValues(useCurrentUser(), useNow()),
     description: prefill.description ?? '',
-    location: equipment ? `${equipment.tag} ${equipment.name}` : '',
+    location: getDefaultLocation(equipment),
     areaId: prefill.areaId ?? equipment?.areaId ?? defaultAreaId,
     equipmentId: prefill.equipmentId ?? null,
     workOrderId: prefill.workOrderId ?? null,

@@ -5,11 +5,11 @@ import { useTranslate } from '../../../session/use-account';
 import { Button, type ButtonProps } from '../../../ui/button';
 import { FormScreen } from '../../../ui/forms/form-screen';
 import { ActionFooter } from '../../../ui/screens/action-footer';
+import { StageProgress } from '../../../ui/stage-progress';
 import { OfflineNotice } from '../offline-notice';
-import { StageProgress } from '../stage-progress';
 import { PeopleStep } from './people-step';
 import { SafetyStep } from './safety-step';
-import { usePermitForm, type PermitFormOptions, type PermitFormState } from './use-permit-form';
+import { usePermitForm, type PermitFormOptions, type PermitFormState, type SaveMode } from './use-permit-form';
 import { WorkStep } from './work-step';
 
 interface FormStep {
@@ -40,29 +40,34 @@ function getStepIndex(fieldName: string): number {
 export function PermitForm({ title, ...options }: PermitFormOptions & { title: string }): ReactElement {
   const t = useTranslate();
   const formState = usePermitForm(options);
-  const { controller, setSubmits, listInvalidFields } = formState;
+  const { controller, setSaveMode, listInvalidFields } = formState;
   const [stepIndex, setStepIndex] = useState(0);
   const { Fields } = STEPS[stepIndex] ?? WORK_STEP;
 
   /** Shows the first step with an error, or else saves. */
-  function saveForm(submits: boolean): Promise<void> {
-    setSubmits(submits);
+  function saveForm(mode: SaveMode): Promise<void> {
+    setSaveMode(mode);
     const invalidIndexes = listInvalidFields().map(getStepIndex);
     if (invalidIndexes.length > 0) setStepIndex(Math.min(...invalidIndexes));
     return controller.submit();
   }
 
   async function showNextStep(): Promise<void> {
-    setSubmits(true);
-    if (listInvalidFields().some((fieldName) => getStepIndex(fieldName) <= stepIndex)) await saveForm(true);
+    setSaveMode('submission');
+    if (listInvalidFields().some((fieldName) => getStepIndex(fieldName) <= stepIndex)) await saveForm('submission');
     else setStepIndex(stepIndex + 1);
   }
 
-  const buttons: ButtonProps[] = [];
-  if (stepIndex > 0)
-    buttons.push({ label: t('common.previous'), variant: 'secondary', onPress: () => setStepIndex(stepIndex - 1) });
-  if (stepIndex < STEPS.length - 1) buttons.push({ label: t('common.next'), onPress: showNextStep });
-  else buttons.push({ label: t('permits.actions.submit'), onPress: () => saveForm(true) });
+  const previousButton: ButtonProps = {
+    label: t('common.previous'),
+    variant: 'secondary',
+    onPress: () => setStepIndex(stepIndex - 1),
+  };
+  const primaryButton =
+    stepIndex < STEPS.length - 1
+      ? { label: t('common.next'), onPress: showNextStep }
+      : { label: t('permits.actions.submit'), onPress: () => saveForm('submission') };
+  const buttons = stepIndex > 0 ? [previousButton, primaryButton] : [primaryButton];
 
   return (
     // The key starts each step at the top of its scroll view.
@@ -70,7 +75,7 @@ export function PermitForm({ title, ...options }: PermitFormOptions & { title: s
       <StageProgress labels={STEPS.map(({ titleKey }) => t(titleKey))} reachedCount={stepIndex + 1} />
       <OfflineNotice text={t('permits.form.offline')} />
       <Fields {...formState} />
-      <Button variant="link" icon={Save} label={t('permits.form.saveDraft')} onPress={() => saveForm(false)} />
+      <Button variant="link" icon={Save} label={t('permits.form.saveDraft')} onPress={() => saveForm('draft')} />
     </FormScreen>
   );
 }

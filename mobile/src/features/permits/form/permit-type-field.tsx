@@ -1,15 +1,19 @@
 import { PERMIT_TYPES, type PermitType } from '@plant-safety/domain/permits/permit-schema';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useTranslate } from '../../../session/use-account';
 import { ListCard } from '../../../ui/card';
 import { FieldFrame, type FieldBinding } from '../../../ui/forms/field-frame';
 import { IconTile } from '../../../ui/icon';
 import { Row } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
-import { Text } from '../../../ui/text';
+import { MAX_FONT_SCALE, Text } from '../../../ui/text';
 import { createThemedStyles, radius, spacing } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
 import { PERMIT_TYPE_ICONS } from '../permit-badges';
+
+// Times the font scale, so that large text gets one column.
+const MIN_OPTION_WIDTH = 136;
 
 /** A grid of the eight types, which collapses to the chosen one. */
 export function PermitTypeField({
@@ -20,6 +24,7 @@ export function PermitTypeField({
 }: FieldBinding<PermitType | null> & { isFixed: boolean }): ReactElement {
   const t = useTranslate();
   const styles = useStyles();
+  const minWidth = MIN_OPTION_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const label = t('permits.form.type');
   if (value !== null) {
     return (
@@ -40,7 +45,13 @@ export function PermitTypeField({
     <FieldFrame label={label} error={error}>
       <Row role="radiogroup" aria-label={label} align="stretch" wrap>
         {PERMIT_TYPES.map((type) => (
-          <Touchable key={type} role="radio" aria-checked={false} style={styles.option} onPress={() => onChange(type)}>
+          <Touchable
+            key={type}
+            role="radio"
+            aria-checked={false}
+            style={[styles.option, { minWidth }]}
+            onPress={() => onChange(type)}
+          >
             <IconTile icon={PERMIT_TYPE_ICONS[type]} tone="warning" size={36} />
             <Text variant="label">{t(`permits.types.${type}`)}</Text>
           </Touchable>

@@ -1,3 +1,4 @@
+import type { Equipment } from '@plant-safety/domain/equipment/equipment-schema';
 import { formatDecimal, parseDecimal } from '@plant-safety/domain/numbers/decimal-text';
 import {
   listEligibleApprovers,
@@ -45,6 +46,10 @@ const DEFAULT_WINDOW_MS = 4 * HOUR_MS;
 function createWindow(now: Instant, durationMs: number): Pick<Permit, 'startAt' | 'endAt'> {
   const startAt = addDuration(now, -(Date.parse(now) % MINUTE_MS));
   return { startAt, endAt: addDuration(startAt, durationMs) };
+}
+
+export function getDefaultLocation(equipment: Equipment | undefined): string {
+  return equipment ? `${equipment.tag} ${equipment.name}` : '';
 }
 
 export function getNewPermitValues(requester: User, now: Instant): PermitValues {

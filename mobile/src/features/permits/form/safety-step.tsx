@@ -9,6 +9,7 @@ import { Button } from '../../../ui/button';
 import { ListCard } from '../../../ui/card';
 import { bindField } from '../../../ui/forms/field-frame';
 import { toggleValue } from '../../../ui/forms/select-field';
+import { TextEntrySheet } from '../../../ui/forms/text-entry-sheet';
 import { Row } from '../../../ui/layout';
 import { Section } from '../../../ui/section';
 import { PickerSheet } from '../../../ui/sheets/picker-sheet';
@@ -16,7 +17,6 @@ import { Text } from '../../../ui/text';
 import { GasTestFields } from '../gas-tests/gas-test-fields';
 import { hasGasReading } from '../gas-tests/gas-test-values';
 import { MeasureRow } from '../measure-row';
-import { TextEntrySheet } from '../text-entry-sheet';
 import { listRequestedTypes } from './permit-values';
 import type { PermitFormState } from './use-permit-form';
 

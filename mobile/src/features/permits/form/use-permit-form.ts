@@ -24,6 +24,8 @@ import { showSuccessToast } from '../../../ui/toast';
 import { createGasTestFormSchema, hasGasReading, toGasTestInput } from '../gas-tests/gas-test-values';
 import { getApproverIds, listRequestedTypes, type PermitValues } from './permit-values';
 
+export type SaveMode = 'draft' | 'submission';
+
 export interface PermitFormOptions {
   defaultValues: PermitValues;
   /** The key under which unsent values survive an app restart. */
@@ -41,8 +43,8 @@ export interface PermitFormState {
   isSavedDraft: boolean;
   /** Empty when the type needs no gas test. */
   gasTestScopes: GasTestScope[];
-  /** Selects whether the next validation and save include the submission. */
-  setSubmits(submits: boolean): void;
+  /** Applies to the next validation and save. */
+  setSaveMode(mode: SaveMode): void;
   /** The top-level fields that have an error. */
   listInvalidFields(): string[];
 }
@@ -73,7 +75,7 @@ export function usePermitForm({ defaultValues, draftKey, draftGroup }: PermitFor
   const directory = { plant: usePlant(), users: useStoredRecords('user') };
   const savePermit = useSaveRecord('permit', draftGroup?.permit);
   const [id] = useState(useServices().generateId);
-  const submitsRef = useRef(true);
+  const saveModeRef = useRef<SaveMode>('submission');
   const gasTests = draftGroup?.permit.gasTests ?? [];
   const schema = createPermitFormSchema(userId, directory, clock, gasTests);
 
@@ -88,7 +90,7 @@ export function usePermitForm({ defaultValues, draftKey, draftGroup }: PermitFor
       loadTonnes: values.type === 'lifting' ? toNumberInput(values.loadTonnes) : null,
       approverIds: getApproverIds(values, userId, directory),
       gasTest: hasGasTest ? toGasTestInput(values.gasTest, clock.getTime()) : undefined,
-      submit: submitsRef.current,
+      submit: saveModeRef.current === 'submission',
     };
   }
 
@@ -116,8 +118,8 @@ export function usePermitForm({ defaultValues, draftKey, draftGroup }: PermitFor
     gasTestScopes: listRequestedTypes(values)
       .filter(requiresGasTest)
       .map((type) => ({ type, gasTests })),
-    setSubmits(submits) {
-      submitsRef.current = submits;
+    setSaveMode(mode) {
+      saveModeRef.current = mode;
     },
     listInvalidFields: () => schema.safeParse(toInput(values)).error?.issues.map(({ path }) => String(path[0])) ?? [],
   };

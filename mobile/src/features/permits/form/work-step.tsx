@@ -3,21 +3,20 @@ import { addDuration, getDurationMs, type Instant } from '@plant-safety/domain/t
 import Gauge from 'lucide-react-native/icons/gauge';
 import type { ReactElement } from 'react';
 import { useTranslate } from '../../../session/use-account';
+import { useRecordTable } from '../../../session/use-records';
 import { useTimeFormatter } from '../../../session/use-time-formatter';
 import { ListCard } from '../../../ui/card';
 import { DateTimeField } from '../../../ui/forms/date-time-fields';
 import { bindField, FieldFrame } from '../../../ui/forms/field-frame';
 import { MultiSelectField } from '../../../ui/forms/select-field';
 import { NumberField, TextField } from '../../../ui/forms/text-field';
-import type { FormApi } from '../../../ui/forms/use-schema-form';
 import { CheckRow } from '../../../ui/list-row';
 import { Notice } from '../../../ui/notice';
 import { AreaField } from '../../areas/area-fields';
 import { EquipmentField } from '../../equipment/equipment-fields';
-import { getDefaultGasTestValues } from '../gas-tests/gas-test-values';
 import { formatGradeReason } from '../permit-text';
 import { PermitTypeField } from './permit-type-field';
-import { deriveFormGrade, type PermitValues } from './permit-values';
+import { deriveFormGrade, getDefaultLocation } from './permit-values';
 import type { PermitFormState } from './use-permit-form';
 
 function GradeFields({ form, values: { type, insideVessel }, isSavedDraft }: PermitFormState): ReactElement | null {
@@ -43,7 +42,7 @@ function GradeFields({ form, values: { type, insideVessel }, isSavedDraft }: Per
           )}
         </form.Field>
         {(insideVessel || !isSavedDraft) && (
-          <form.Field name="insideVessel" listeners={{ onChange: () => resetGasTest(form) }}>
+          <form.Field name="insideVessel">
             {(field) => (
               <ListCard>
                 <CheckRow
@@ -90,9 +89,36 @@ function GradeFields({ form, values: { type, insideVessel }, isSavedDraft }: Per
   );
 }
 
-/** Another type has other reading fields, and a hidden reading must not be sent. */
-function resetGasTest(form: FormApi<PermitValues>): void {
-  form.setFieldValue('gasTest', getDefaultGasTestValues([]));
+function LocationFields({ form, values }: PermitFormState): ReactElement {
+  const t = useTranslate();
+  const equipmentTable = useRecordTable('equipment');
+  const getLocation = (equipmentId: string | null): string => getDefaultLocation(equipmentTable.get(equipmentId ?? ''));
+
+  /** Replaces a pre-filled location, which would name other equipment, and keeps one that the user typed. */
+  function selectEquipment(equipmentId: string | null): void {
+    if (values.location === getLocation(values.equipmentId)) form.setFieldValue('location', getLocation(equipmentId));
+    form.setFieldValue('equipmentId', equipmentId);
+  }
+
+  return (
+    <>
+      <form.Field name="areaId">{(field) => <AreaField {...bindField(field)} />}</form.Field>
+      <form.Field name="equipmentId">
+        {(field) => (
+          <EquipmentField
+            isOptional
+            preferredAreaId={values.areaId}
+            onAreaChange={(areaId) => form.setFieldValue('areaId', areaId)}
+            {...bindField(field)}
+            onChange={selectEquipment}
+          />
+        )}
+      </form.Field>
+      <form.Field name="location">
+        {(field) => <TextField label={t('permits.form.location')} {...bindField(field)} />}
+      </form.Field>
+    </>
+  );
 }
 
 function WindowFields({ form, values: { startAt, endAt } }: PermitFormState): ReactElement {
@@ -127,9 +153,7 @@ export function WorkStep(props: PermitFormState): ReactElement {
   const grading = deriveFormGrade(values, directory);
   return (
     <>
-      <form.Field name="type" listeners={{ onChange: () => resetGasTest(form) }}>
-        {(field) => <PermitTypeField isFixed={isSavedDraft} {...bindField(field)} />}
-      </form.Field>
+      <form.Field name="type">{(field) => <PermitTypeField isFixed={isSavedDraft} {...bindField(field)} />}</form.Field>
       <GradeFields {...props} />
       {grading?.grade && (
         <Notice
@@ -142,20 +166,7 @@ export function WorkStep(props: PermitFormState): ReactElement {
       <form.Field name="description">
         {(field) => <TextField label={t('permits.form.description')} {...bindField(field)} />}
       </form.Field>
-      <form.Field name="areaId">{(field) => <AreaField {...bindField(field)} />}</form.Field>
-      <form.Field name="equipmentId">
-        {(field) => (
-          <EquipmentField
-            isOptional
-            preferredAreaId={values.areaId}
-            onAreaChange={(areaId) => form.setFieldValue('areaId', areaId)}
-            {...bindField(field)}
-          />
-        )}
-      </form.Field>
-      <form.Field name="location">
-        {(field) => <TextField label={t('permits.form.location')} {...bindField(field)} />}
-      </form.Field>
+      <LocationFields {...props} />
       <WindowFields {...props} />
     </>
   );

@@ -15,7 +15,8 @@ import {
 import type { GasTestScope } from '@plant-safety/domain/permits/gas-test-status';
 import { addDuration, MINUTE_MS } from '@plant-safety/domain/time/instant';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement, type Ref } from 'react';
+import type { TextInput } from 'react-native';
 import { useAccount, useTranslate } from '../../../session/use-account';
 import { useSession } from '../../../session/use-session';
 import { useTimeFormatter } from '../../../session/use-time-formatter';
@@ -30,8 +31,11 @@ import { CheckRow } from '../../../ui/list-row';
 import { PickerSheet } from '../../../ui/sheets/picker-sheet';
 import {
   createGasTestFormSchema,
+  getOldestEntryTime,
   hasFullAnalysis,
+  hasOxygenOrToxicReading,
   listSamplePoints,
+  setGasReading,
   toGasTestInput,
   type GasTestValues,
 } from './gas-test-values';
@@ -42,6 +46,7 @@ interface ReadingFieldProps extends FieldBinding<string> {
   gas: Gas;
   /** Null while the flammable limit is unknown. */
   limits: GasLimits | null;
+  ref?: Ref<TextInput>;
 }
 
 function ReadingField({ gas, limits, ...binding }: ReadingFieldProps): ReactElement {
@@ -59,7 +64,7 @@ function ReadingField({ gas, limits, ...binding }: ReadingFieldProps): ReactElem
   );
 }
 
-interface PartProps {
+interface FieldGroupProps {
   values: GasTestValues;
   errors: FieldMessages;
   onChange(changedValues: Partial<GasTestValues>): void;
@@ -70,7 +75,7 @@ function SamplePointField({
   values,
   errors,
   onChange,
-}: PartProps & { points: (string | null)[] }): ReactElement {
+}: FieldGroupProps & { points: (string | null)[] }): ReactElement {
   const t = useTranslate();
   const { samplePoint, isNewPoint } = values;
   return (
@@ -104,21 +109,23 @@ function SamplePointField({
   );
 }
 
+interface ToxicReadingFieldsProps extends FieldGroupProps {
+  lelClass: LelClass;
+  onReadingChange(gas: ToxicGas, ppm: string): void;
+}
+
 function ToxicReadingFields({
   lelClass,
   values: { toxicReadings },
   errors,
   onChange,
-}: PartProps & { lelClass: LelClass }): ReactElement {
+  onReadingChange,
+}: ToxicReadingFieldsProps): ReactElement {
   const t = useTranslate();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   // The input omits empty readings, so an error's index refers to this list.
   const typedReadings = toxicReadings.filter(({ ppm }) => ppm.trim() !== '');
   const unlistedGases = TOXIC_GASES.filter((gas) => !toxicReadings.some((reading) => reading.gas === gas));
-
-  function setReading(gas: ToxicGas, ppm: string): void {
-    onChange({ toxicReadings: toxicReadings.map((reading) => (reading.gas === gas ? { gas, ppm } : reading)) });
-  }
 
   function addGas(gas: ToxicGas): void {
     onChange({ toxicReadings: [...toxicReadings, { gas, ppm: '' }] });
@@ -134,7 +141,7 @@ function ToxicReadingFields({
           limits={getGasLimits(reading.gas, lelClass)}
           value={reading.ppm}
           error={errors[`toxicReadings[${typedReadings.indexOf(reading)}].ppm`]}
-          onChange={(ppm) => setReading(reading.gas, ppm)}
+          onChange={(ppm) => onReadingChange(reading.gas, ppm)}
         />
       ))}
       <FieldError error={errors.toxicReadings} />
@@ -171,6 +178,9 @@ export function GasTestFields({ scopes, value: values, showsErrors, onChange }: 
   const language = useAccount((account) => account.language);
   const { clock } = useSession();
   const { now, formatAge } = useTimeFormatter();
+  const flammableInputRef = useRef<TextInput>(null);
+  // Readings that were typed for another permit type stay visible, because they are sent.
+  const [hasRetainedReadings] = useState(hasOxygenOrToxicReading(values));
   const errors = showsErrors
     ? getSchemaMessages(createGasTestFormSchema(scopes), toGasTestInput(values, now), language)
     : {};
@@ -179,11 +189,17 @@ export function GasTestFields({ scopes, value: values, showsErrors, onChange }: 
     { lelClass: values.lelClass ?? 'below_4' },
   ]);
   const changeValues = (changedValues: Partial<GasTestValues>): void => onChange({ ...values, ...changedValues });
-  const partProps = { values, errors, onChange: changeValues };
+  const groupProps = { values, errors, onChange: changeValues };
+  const changeReading = (gas: Gas, text: string): void => onChange(setGasReading(values, gas, text, clock.getTime()));
+
+  function selectLelClass(selectedClass: LelClass): void {
+    changeValues({ lelClass: selectedClass });
+    if (values.flammablePct === '') flammableInputRef.current?.focus();
+  }
 
   return (
     <>
-      <SamplePointField points={listSamplePoints(scopes)} {...partProps} />
+      <SamplePointField points={listSamplePoints(scopes)} {...groupProps} />
       <FieldFrame label={t('permits.gasTest.lelClass')} error={errors.lelClass}>
         <ListCard>
           {LEL_CLASSES.map((option) => (
@@ -193,35 +209,36 @@ export function GasTestFields({ scopes, value: values, showsErrors, onChange }: 
               title={t(`permits.gasTest.lelClasses.${option}`)}
               subtitle={t(`permits.gasTest.lelExamples.${option}`)}
               value={values.lelClass === option}
-              onChange={() => changeValues({ lelClass: option })}
+              onChange={() => selectLelClass(option)}
             />
           ))}
         </ListCard>
       </FieldFrame>
       <ReadingField
+        ref={flammableInputRef}
         gas="flammable"
         limits={values.lelClass && getGasLimits('flammable', lelClass)}
         value={values.flammablePct}
         error={errors.flammablePct}
-        onChange={(flammablePct) => changeValues({ flammablePct, enteredAt: clock.getTime() })}
+        onChange={(text) => changeReading('flammable', text)}
       />
-      {hasFullAnalysis(scopes) && (
+      {(hasFullAnalysis(scopes) || hasRetainedReadings) && (
         <>
           <ReadingField
             gas="oxygen"
             limits={getGasLimits('oxygen', lelClass)}
             value={values.oxygenPct}
             error={errors.oxygenPct}
-            onChange={(oxygenPct) => changeValues({ oxygenPct })}
+            onChange={(text) => changeReading('oxygen', text)}
           />
-          <ToxicReadingFields lelClass={lelClass} {...partProps} />
+          <ToxicReadingFields lelClass={lelClass} onReadingChange={changeReading} {...groupProps} />
         </>
       )}
       <FieldFrame label={t('permits.gasTest.sampleAge')}>
         <ChipBar
           options={SAMPLE_AGES_MINUTES.map((minutes) => ({
             value: minutes,
-            label: formatAge(addDuration(now, -minutes * MINUTE_MS)),
+            label: formatAge(addDuration(getOldestEntryTime(values, now), -minutes * MINUTE_MS)),
           }))}
           value={values.sampleAgeMinutes}
           onChange={(sampleAgeMinutes) => changeValues({ sampleAgeMinutes })}

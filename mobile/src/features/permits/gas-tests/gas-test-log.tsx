@@ -5,35 +5,47 @@ import {
   listGasReadings,
 } from '@plant-safety/domain/permits/gas-limits';
 import type { GasTest, LelClass } from '@plant-safety/domain/permits/gas-test-schema';
-import type { Permit } from '@plant-safety/domain/permits/permit-schema';
+import type { StartBlocker } from '@plant-safety/domain/permits/start-blockers';
 import { useState, type ReactElement } from 'react';
 import { useTranslate } from '../../../session/use-account';
 import { useTimeFormatter } from '../../../session/use-time-formatter';
 import { Badge } from '../../../ui/badge';
-import { ListCard } from '../../../ui/card';
 import { ListRow } from '../../../ui/list-row';
-import { Section } from '../../../ui/section';
+import { ListSection } from '../../../ui/list-section';
 import { joinFacts, Text } from '../../../ui/text';
+import { useUserNameFormatter } from '../../users/use-user-name-formatter';
 import { formatGasReading } from '../permit-text';
-import { useUserNameFormatter } from '../use-permits';
 
 const COLLAPSED_ROW_COUNT = 3;
 
-function GasTestRow({ test, lelClass }: { test: GasTest; lelClass: LelClass }): ReactElement {
+interface GasTestRowProps {
+  test: GasTest;
+  lelClass: LelClass;
+  blockers: StartBlocker[];
+}
+
+/** A test that is too old for a start is not shown as passed. */
+function GasTestBadge({ test, lelClass, blockers }: GasTestRowProps): ReactElement {
+  const t = useTranslate();
+  if (listFailedReadings(test, lelClass).length > 0) return <Badge tone="danger" label={t('permits.gasTest.failed')} />;
+  const isStale = blockers.some(
+    (blocker) =>
+      blocker.code === 'gas_test_stale' && blocker.samplePoint === test.samplePoint && blocker.sampledAt >= test.at,
+  );
+  if (isStale) return <Badge tone="warning" label={t('permits.gasTest.stale')} />;
+  return <Badge tone="success" label={t('permits.gasTest.passed')} />;
+}
+
+function GasTestRow(props: GasTestRowProps): ReactElement {
+  const { test, lelClass } = props;
   const t = useTranslate();
   const formatNames = useUserNameFormatter();
   const { formatShortDateTime } = useTimeFormatter();
-  const isPassing = listFailedReadings(test, lelClass).length === 0;
   return (
     <ListRow
       title={test.samplePoint ?? t('permits.gasTest.defaultPoint')}
       subtitle={joinFacts(formatNames(test.testerId), formatShortDateTime(test.at))}
-      trailing={
-        <Badge
-          tone={isPassing ? 'success' : 'danger'}
-          label={t(isPassing ? 'permits.gasTest.passed' : 'permits.gasTest.failed')}
-        />
-      }
+      trailing={<GasTestBadge {...props} />}
     >
       {listGasReadings(test, lelClass).map((reading) => (
         <Text key={reading.gas} variant="secondary" color={isWithinLimits(reading.value, reading) ? 'text' : 'danger'}>
@@ -45,19 +57,19 @@ function GasTestRow({ test, lelClass }: { test: GasTest; lelClass: LelClass }): 
 }
 
 /** Newest first, and judged by the limits that hold now. */
-export function GasTestLog({ permit: { gasTests } }: { permit: Permit }): ReactElement | null {
+export function GasTestLog({ gasTests, blockers }: { gasTests: GasTest[]; blockers: StartBlocker[] }): ReactElement {
   const t = useTranslate();
   const [isExpanded, setIsExpanded] = useState(false);
-  if (gasTests.length === 0) return null;
   const visibleTests = gasTests.slice(isExpanded ? 0 : -COLLAPSED_ROW_COUNT).reverse();
   const expandLink = { label: t('common.seeAll'), onPress: () => setIsExpanded(true) };
   return (
-    <Section title={t('permits.gasTest.title')} link={visibleTests.length < gasTests.length ? expandLink : undefined}>
-      <ListCard>
-        {visibleTests.map((test) => (
-          <GasTestRow key={test.id} test={test} lelClass={getStrictestLelClass(gasTests)} />
-        ))}
-      </ListCard>
-    </Section>
+    <ListSection
+      title={t('permits.gasTest.title')}
+      link={visibleTests.length < gasTests.length ? expandLink : undefined}
+    >
+      {visibleTests.map((test) => (
+        <GasTestRow key={test.id} test={test} lelClass={getStrictestLelClass(gasTests)} blockers={blockers} />
+      ))}
+    </ListSection>
   );
 }

@@ -1,13 +1,14 @@
 import {
   gasTestInputSchema,
   MAX_SAMPLE_AGE_MINUTES,
+  type Gas,
   type GasTestInput,
   type LelClass,
   type ToxicGas,
 } from '@plant-safety/domain/permits/gas-test-schema';
 import { isPassingGasTest, listMissingGases, type GasTestScope } from '@plant-safety/domain/permits/gas-test-status';
 import { createIssueOptions } from '@plant-safety/domain/records/field-schemas';
-import { getDurationMs, MINUTE_MS, type Instant } from '@plant-safety/domain/time/instant';
+import { compareInstants, getDurationMs, MINUTE_MS, type Instant } from '@plant-safety/domain/time/instant';
 import { toNumberInput } from '../../../ui/forms/text-field';
 
 export interface GasTestValues {
@@ -18,10 +19,10 @@ export interface GasTestValues {
   /** Null is the default point. Empty text is a point that is not chosen or named yet. */
   samplePoint: string | null;
   isNewPoint: boolean;
-  /** The sample's age at `enteredAt`. */
+  /** The sample's age at `getOldestEntryTime`. */
   sampleAgeMinutes: number;
-  /** When the flammable reading was typed. The sample keeps ageing while the form is open or stored as a draft. */
-  enteredAt: Instant | null;
+  /** When each reading was typed. The sample keeps ageing while the form is open or stored as a draft. */
+  entryTimes: Partial<Record<Gas, Instant>>;
 }
 
 export function listSamplePoints(scopes: GasTestScope[]): (string | null)[] {
@@ -52,16 +53,34 @@ export function getDefaultGasTestValues(scopes: GasTestScope[]): GasTestValues {
     samplePoint: otherPoints.length > 0 ? '' : firstPoint,
     isNewPoint: false,
     sampleAgeMinutes: 0,
-    enteredAt: null,
+    entryTimes: {},
   };
 }
 
-export function hasGasReading({ flammablePct, oxygenPct, toxicReadings }: GasTestValues): boolean {
-  return [flammablePct, oxygenPct, ...toxicReadings.map(({ ppm }) => ppm)].some((text) => text.trim() !== '');
+export function hasOxygenOrToxicReading({ oxygenPct, toxicReadings }: GasTestValues): boolean {
+  return [oxygenPct, ...toxicReadings.map(({ ppm }) => ppm)].some((text) => text.trim() !== '');
+}
+
+export function hasGasReading(values: GasTestValues): boolean {
+  return values.flammablePct.trim() !== '' || hasOxygenOrToxicReading(values);
+}
+
+export function setGasReading(values: GasTestValues, gas: Gas, text: string, now: Instant): GasTestValues {
+  const entryTimes = { ...values.entryTimes, [gas]: text.trim() === '' ? undefined : now };
+  if (gas === 'flammable') return { ...values, entryTimes, flammablePct: text };
+  if (gas === 'oxygen') return { ...values, entryTimes, oxygenPct: text };
+  const toxicReadings = values.toxicReadings.map((reading) => (reading.gas === gas ? { gas, ppm: text } : reading));
+  return { ...values, entryTimes, toxicReadings };
+}
+
+/** The oldest reading dates the test, so that retyping one reading does not renew the others. */
+export function getOldestEntryTime({ entryTimes }: GasTestValues, now: Instant): Instant {
+  const times = Object.values(entryTimes).filter((time) => time !== undefined);
+  return times.sort(compareInstants)[0] ?? now;
 }
 
 export function toGasTestInput(values: GasTestValues, now: Instant): object {
-  const elapsedMinutes = Math.max(0, Math.round(getDurationMs(values.enteredAt ?? now, now) / MINUTE_MS));
+  const elapsedMinutes = Math.max(0, Math.round(getDurationMs(getOldestEntryTime(values, now), now) / MINUTE_MS));
   return {
     lelClass: values.lelClass,
     flammablePct: toNumberInput(values.flammablePct),

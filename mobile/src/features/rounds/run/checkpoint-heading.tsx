@@ -15,6 +15,9 @@ import { spacing, type ColorName } from '../../../ui/theme';
 import { getResultAppearance } from '../result-rows';
 import type { RoundRun } from './use-round-run';
 
+// A longer name is set smaller, so that the reading stays visible above the keypad.
+const MAX_TITLE_LENGTH = 32;
+
 export interface StepProps {
   run: RoundRun;
   checkpoint: Checkpoint;
@@ -53,7 +56,7 @@ export function CheckpointHeading({ run: { round, route, arrivals }, checkpoint 
         ) : null}
         {scannedAt === null && <Badge label={t('rounds.result.notScanned')} />}
       </Row>
-      <Text role="heading" variant="title">
+      <Text role="heading" variant={checkpoint.name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}>
         {checkpoint.name}
       </Text>
       {equipment && (

@@ -1,5 +1,4 @@
 import Check from 'lucide-react-native/icons/check';
-import Pencil from 'lucide-react-native/icons/pencil';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -36,13 +35,20 @@ export function ConditionFooter({
   );
 }
 
-/** Replaces the input controls, which would cover the response and "Report hazard" on a small screen. */
-export function AbnormalResultFooter({ onEdit, onNext }: { onEdit(): void; onNext(): unknown }): ReactElement {
+interface AbnormalResultFooterProps {
+  onEdit(): void;
+  onReportHazard(): unknown;
+  onNext(): unknown;
+}
+
+/** Replaces the input controls, which would cover the operator's response on a small screen. */
+export function AbnormalResultFooter({ onEdit, onReportHazard, onNext }: AbnormalResultFooterProps): ReactElement {
   const t = useTranslate();
   return (
     <ActionFooter
       buttons={[
-        { label: t('common.edit'), icon: Pencil, variant: 'secondary', onPress: onEdit },
+        { label: t('common.edit'), variant: 'secondary', onPress: onEdit },
+        { label: t('hazards.report'), variant: 'dangerTinted', onPress: onReportHazard },
         { label: t('rounds.run.next'), onPress: onNext },
       ]}
     />

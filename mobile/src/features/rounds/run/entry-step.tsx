@@ -68,7 +68,7 @@ export function EntryStep({ run, checkpoint }: StepProps): ReactElement {
   const isNumeric = checkpoint.kind === 'numeric';
   const closeSheet = (): void => setSheetName(null);
 
-  async function chooseBoolean(isOk: boolean): Promise<void> {
+  async function saveCondition(isOk: boolean): Promise<void> {
     await saveEntry({ value: isOk });
     if (isOk) run.showNext();
   }
@@ -82,9 +82,11 @@ export function EntryStep({ run, checkpoint }: StepProps): ReactElement {
   }
 
   function renderFooter(): ReactElement {
-    if (isReviewing) return <AbnormalResultFooter onEdit={resumeEditing} onNext={saveAndContinue} />;
+    if (isReviewing) {
+      return <AbnormalResultFooter onEdit={resumeEditing} onReportHazard={reportHazard} onNext={saveAndContinue} />;
+    }
     if (isNumeric) return <Keypad entryStore={entryStore} onNext={saveAndContinue} />;
-    return <ConditionFooter onChoose={chooseBoolean} onNext={saveAndContinue} />;
+    return <ConditionFooter onChoose={saveCondition} onNext={saveAndContinue} />;
   }
 
   return (
@@ -117,9 +119,10 @@ export function EntryStep({ run, checkpoint }: StepProps): ReactElement {
             onPress={() => setSheetName('camera')}
           />
         )}
-        {showsAbnormal ? (
+        {showsAbnormal && !isReviewing && (
           <Button fill variant="dangerTinted" icon={TriangleAlert} label={t('hazards.report')} onPress={reportHazard} />
-        ) : (
+        )}
+        {!showsAbnormal && (
           <Button
             fill
             variant="secondary"
