@@ -1,5 +1,11 @@
 import { addDuration, getDurationMs, HOUR_MS, MINUTE_MS, type Instant } from '../time/instant';
-import { getStrictestLelClass, listFailedReadings, listGasReadings, type GasReading } from './gas-limits';
+import {
+  getStrictestLelClass,
+  isWithinLimits,
+  listFailedReadings,
+  listGasReadings,
+  type GasReading,
+} from './gas-limits';
 import type { Gas, GasTest, GasTestInput } from './gas-test-schema';
 import type { Permit, PermitType } from './permit-schema';
 import { getEffectiveState } from './permit-status';
@@ -69,6 +75,27 @@ export function listGasBlockers(permit: Permit, now: Instant): GasBlocker[] {
     const missingGases = listMissingGases(permit, test);
     if (missingGases.length > 0) return [{ code: 'gas_test_incomplete', samplePoint, missingGases }];
     return isGasTestStale(permit, test, now) ? [{ code: 'gas_test_stale', samplePoint, sampledAt: test.at }] : [];
+  });
+}
+
+/**
+ * The failures that only `closedPermit`, the hot work of a pair, recorded. Each also concerns the confined space
+ * `permit`, until a later sample of that gas passes at that point.
+ */
+export function listInheritedGasBlockers(permit: Permit, closedPermit: Permit): GasBlocker[] {
+  const lelClass = getStrictestLelClass(closedPermit.gasTests);
+  const unsharedTests = closedPermit.gasTests.filter((test) => !permit.gasTests.some(({ id }) => id === test.id));
+
+  return unsharedTests.flatMap((test): GasBlocker[] => {
+    const clearedGases = [...unsharedTests, ...permit.gasTests]
+      .filter(({ samplePoint, at }) => samplePoint === test.samplePoint && at > test.at)
+      .flatMap((laterTest) => listGasReadings(laterTest, lelClass))
+      .filter((reading) => isWithinLimits(reading.value, reading))
+      .map(({ gas }) => gas);
+    const failedReadings = listFailedReadings(test, lelClass).filter(({ gas }) => !clearedGases.includes(gas));
+    return failedReadings.length > 0
+      ? [{ code: 'gas_test_failed', samplePoint: test.samplePoint, failedReadings }]
+      : [];
   });
 }
 

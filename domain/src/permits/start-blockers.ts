@@ -3,7 +3,12 @@ import { getCertificateStatus, getExpiryState, type CertificateStatus } from '..
 import { ConflictError } from '../errors/domain-errors';
 import type { Instant } from '../time/instant';
 import type { LocalDate } from '../time/plant-time';
-import { listGasBlockers, MAX_GAS_TEST_AGE_MINUTES, type GasBlocker } from './gas-test-status';
+import {
+  listGasBlockers,
+  listInheritedGasBlockers,
+  MAX_GAS_TEST_AGE_MINUTES,
+  type GasBlocker,
+} from './gas-test-status';
 import { listJointPermits, type PermitGroup } from './permit-group';
 import type { Permit, PermitState, PermitWorker } from './permit-schema';
 import { isMeasureComplete } from './permit-status';
@@ -87,10 +92,16 @@ function listPermitBlockers(permit: Permit, facts: StartFacts): Blocker[] {
   return blockers;
 }
 
+function listInheritedBlockers({ permit, linkedPermit }: PermitGroup): StartBlocker[] {
+  if (linkedPermit?.state !== 'closed') return [];
+  return listInheritedGasBlockers(permit, linkedPermit).map((blocker) => ({ ...blocker, permitId: permit.id }));
+}
+
 /** Everything that prevents a start or a resumption, for both permits of a pair, gas first. */
 export function listStartBlockers(group: PermitGroup, facts: StartFacts): StartBlocker[] {
   return listJointPermits(group)
     .flatMap((permit) => listPermitBlockers(permit, facts).map((blocker) => ({ ...blocker, permitId: permit.id })))
+    .concat(listInheritedBlockers(group))
     .sort((first, second) => BLOCKER_ORDER.indexOf(first.code) - BLOCKER_ORDER.indexOf(second.code));
 }
 

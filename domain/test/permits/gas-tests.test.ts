@@ -1,4 +1,4 @@
-import { getRetestTime, listGasBlockers } from '../../src/permits/gas-test-status';
+import { getRetestTime, listGasBlockers, listInheritedGasBlockers } from '../../src/permits/gas-test-status';
 import { addDuration, HOUR_MS, MINUTE_MS } from '../../src/time/instant';
 import { NOW } from '../users/user-factory';
 import { addGasTest, buildActivePermit, buildPermit } from './permit-factory';
@@ -124,6 +124,22 @@ describe('sample points', () => {
     ['Bottom', 0.1],
   ])('after a pass at %s, gasTestPct is %d', (samplePoint, expectedPct) => {
     expect(addGasTest(failedPermit, { samplePoint }).gasTestPct).toBe(expectedPct);
+  });
+});
+
+describe('a chlorine failure that only the closed hot work recorded', () => {
+  const closedPermit = addGasTest(buildPermit({ state: 'closed' }), { toxicReadings: [{ gas: 'chlorine', ppm: 2 }] });
+  const toxicReadings = [{ gas: 'chlorine', ppm: 0 }];
+
+  test.each([
+    ['a later pass', 0, { toxicReadings }],
+    ['a later pass without chlorine', 1, {}],
+    ['a later pass at another point', 1, { toxicReadings, samplePoint: 'Top' }],
+    ['a pass of an earlier sample', 1, { toxicReadings, sampleAgeMinutes: 5 }],
+  ])('after %s, the confined space inherits %d blockers', (_name, expectedCount, readings) => {
+    const permit = addGasTest(buildPermit({ type: 'confined_space' }), readings, addDuration(NOW, MINUTE_MS));
+
+    expect(listInheritedGasBlockers(permit, closedPermit)).toHaveLength(expectedCount);
   });
 });
 

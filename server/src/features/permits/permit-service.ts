@@ -58,10 +58,15 @@ export async function recordGasTest(context: RequestContext, permitId: string, i
   const testedGroup = await updatePermitGroup(context.transaction, permitId, (group) =>
     observations.recordGasTest(group, input, context),
   );
-  const { permit, previousGroup } = testedGroup;
+  const { permit, linkedPermit, previousGroup } = testedGroup;
+  // The permits of a pair can have different flammable limits, so the test can fail on either.
+  const hasFailed = listGroupPermits(testedGroup)
+    .flatMap(({ gasTests }) => gasTests)
+    .some(({ id, passed }) => id === context.commandId && !passed);
   // A passing test also suspends work when it lowers the flammable limit below another point's reading.
-  const hasFailed = !permit.gasTests.at(-1)?.passed || permit.state !== previousGroup.permit.state;
-  if (hasFailed) await notifyStopWork(context, testedGroup, 'gasTestFailed');
+  const hasSuspended =
+    permit.state !== previousGroup.permit.state || linkedPermit?.state !== previousGroup.linkedPermit?.state;
+  if (hasFailed || hasSuspended) await notifyStopWork(context, testedGroup, 'gasTestFailed');
   return permit;
 }
 

@@ -15,6 +15,7 @@ import {
   recordGasTest,
 } from './permit-fixtures';
 
+const GAS_FAILURE_TITLE = 'Stop work: gas test failed';
 const OCCUPIED_TITLE = 'Get everyone out: someone is still inside';
 
 const server = setUpServer();
@@ -31,7 +32,7 @@ describe('suspension', () => {
 
     expect(await getPermitState(plant, permit.id)).toBe('suspended');
     for (const recipient of [plant.worker, attendant, plant.admin]) {
-      expect(await listNotificationTitles(recipient, permit.id)).toContain('Stop work: gas test failed');
+      expect(await listNotificationTitles(recipient, permit.id)).toContain(GAS_FAILURE_TITLE);
     }
   });
 
@@ -171,6 +172,23 @@ describe('linked pair', () => {
       'closed',
       'active',
     ]);
+  });
+
+  test('closing the hot work does not clear its failed test for the confined space', async () => {
+    const permit = await createActivePermit(plant, { insideVessel: true });
+    await recordGasTest(plant.admin, permit, FAILING_GAS_TEST);
+    await plant.worker.post(`/permits/${permit.id}/close`);
+
+    expect(await getFailure(plant.worker, `/permits/${permit.linkedPermitId}/resume`)).toBe('409 gas_test_failed');
+  });
+
+  test("a test that fails only the confined space's lower limit alerts the requester", async () => {
+    const permit = await createActivePermit(plant, { insideVessel: true });
+    await recordGasTest(plant.admin, { id: permit.linkedPermitId }, { lelClass: 'below_4' });
+    await plant.worker.post(`/permits/${permit.id}/close`);
+    await recordGasTest(plant.admin, permit, { flammablePct: 0.3 });
+
+    expect(await listNotificationTitles(plant.worker, permit.id)).toContain(GAS_FAILURE_TITLE);
   });
 
   test('a failed test that reaches the closed hot work blocks the confined space', async () => {
