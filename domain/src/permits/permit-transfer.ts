@@ -8,8 +8,8 @@ import { getEffectiveState, isPermitOpen, listUndecidedApproverIds, UNSTARTED_ST
 
 type TransferContext = ActionContext & PlantDirectory;
 
-/** An approval that the user has given stays valid and is no duty. */
-export function hasPermitDuty(permit: Permit, userId: string): boolean {
+/** True for the requester, the attendant and each undecided approver. A recorded approval stays valid. */
+export function isAssignedToPermit(permit: Permit, userId: string): boolean {
   return [permit.requesterId, permit.attendantId, ...listUndecidedApproverIds(permit)].includes(userId);
 }
 
@@ -25,7 +25,7 @@ function replaceUser(permit: Permit, userId: string, successorId: string): Permi
 }
 
 /** A successor who is already an approver is refused, because the number of required approvals would fall. */
-function canSucceed(permit: Permit, userId: string, successorId: string, directory: PlantDirectory): boolean {
+function isValidSuccessor(permit: Permit, userId: string, successorId: string, directory: PlantDirectory): boolean {
   const isApprover = permit.approverIds.includes(successorId);
   if (permit.requesterId === userId && isApprover) return false;
   if (permit.attendantId === userId && permit.workers.some((worker) => worker.userId === successorId)) return false;
@@ -51,7 +51,7 @@ function removeUser(permit: Permit, userId: string): Permit {
 }
 
 /**
- * Hands a deactivated user's duties to the successor, and suspends active work because its people change.
+ * Replaces the deactivated `userId` with `successorId`, and suspends active work because its participants change.
  * Without a valid successor, another requester's draft loses the user and every other unstarted permit is cancelled.
  */
 export function transferPermit(
@@ -61,16 +61,16 @@ export function transferPermit(
   context: TransferContext,
 ): PermitGroup {
   const openPermits = listGroupPermits(group).filter((permit) => isPermitOpen(permit, context.now));
-  if (!openPermits.some((permit) => hasPermitDuty(permit, userId))) return group;
+  if (!openPermits.some((permit) => isAssignedToPermit(permit, userId))) return group;
   const hasSuccessor =
-    successorId !== null && openPermits.every((permit) => canSucceed(permit, userId, successorId, context));
+    successorId !== null && openPermits.every((permit) => isValidSuccessor(permit, userId, successorId, context));
   const isEditable = openPermits.every(({ state, requesterId }) => state === 'draft' && requesterId !== userId);
 
   return mapGroupPermits(group, (previousPermit) => {
     if (!openPermits.includes(previousPermit)) return previousPermit;
     const permit = suspendActiveWork(previousPermit, context);
     if (hasSuccessor) {
-      if (!hasPermitDuty(permit, userId)) return permit;
+      if (!isAssignedToPermit(permit, userId)) return permit;
       const history = appendEvent(permit.history, 'transferred', context, { targetUserId: successorId });
       return { ...replaceUser(permit, userId, successorId), history };
     }

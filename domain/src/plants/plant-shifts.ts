@@ -4,6 +4,8 @@ import type { Plant } from './plant-schema';
 
 export const DEFAULT_SHIFT_START_TIMES: LocalTime[] = ['08:00', '20:00'];
 
+export type ShiftCalendar = Pick<Plant, 'timeZone' | 'shiftStartTimes'>;
+
 export interface Shift {
   kind: 'day' | 'evening' | 'night';
   startAt: Instant;
@@ -17,7 +19,7 @@ function getShiftKind(startTime: LocalTime): Shift['kind'] {
 }
 
 /** Returns the shift that contains `instant`. After midnight that is a shift of the previous date. */
-export function getShift(plant: Pick<Plant, 'timeZone' | 'shiftStartTimes'>, instant: Instant): Shift {
+export function getShift(plant: ShiftCalendar, instant: Instant): Shift {
   const today = toLocalDate(instant, plant.timeZone);
   const starts = [addDays(today, -1), today, addDays(today, 1)].flatMap((date) =>
     plant.shiftStartTimes.map((time) => ({ time, at: toInstant({ date, time }, plant.timeZone) })),

@@ -1,6 +1,13 @@
-import { ConflictError } from '../errors/domain-errors';
+import type { ActionContext } from '../records/action-context';
+import { assertNotArchived } from '../records/record-archival';
 import { assertCurrentVersion } from '../records/record-assertions';
-import type { Parameter, ParameterInput, ProcessCard, ProcessCardUpdate } from './process-card-schema';
+import type {
+  Parameter,
+  ParameterInput,
+  ProcessCard,
+  ProcessCardInput,
+  ProcessCardUpdate,
+} from './process-card-schema';
 
 export function createParameter(input: ParameterInput & { id: string }): Parameter {
   return {
@@ -15,9 +22,25 @@ export function createParameter(input: ParameterInput & { id: string }): Paramet
   };
 }
 
+export function createProcessCard(
+  input: ProcessCardInput,
+  parameters: Parameter[],
+  context: ActionContext & { plantId: string },
+): ProcessCard {
+  return {
+    ...input,
+    id: input.id ?? context.commandId,
+    plantId: context.plantId,
+    parameters,
+    version: 1,
+    archivedAt: null,
+    createdAt: context.now,
+  };
+}
+
 /** Returns the card's next revision. */
 export function reviseProcessCard(card: ProcessCard, input: ProcessCardUpdate, parameters: Parameter[]): ProcessCard {
-  if (card.archivedAt !== null) throw new ConflictError('invalid_state', `process card ${card.id} is archived`);
+  assertNotArchived(card);
   assertCurrentVersion(card, input.version);
   const { areaId = card.areaId, name = card.name } = input;
   return { ...card, areaId, name, parameters, version: card.version + 1 };

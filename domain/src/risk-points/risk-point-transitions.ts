@@ -1,5 +1,6 @@
 import { ValidationError } from '../errors/domain-errors';
 import type { ActionContext } from '../records/action-context';
+import { assertNotArchived } from '../records/record-archival';
 import { assertCurrentVersion } from '../records/record-assertions';
 import { assessRisk } from './risk-level';
 import { hasRequiredMeasures, type RiskPoint, type RiskPointInput, type RiskPointUpdate } from './risk-point-schema';
@@ -20,6 +21,7 @@ export function createRiskPoint(input: RiskPointInput, context: ActionContext & 
 
 /** Returns the risk point's next version. */
 export function reviseRiskPoint(previousRiskPoint: RiskPoint, input: RiskPointUpdate): RiskPoint {
+  assertNotArchived(previousRiskPoint);
   assertCurrentVersion(previousRiskPoint, input.version);
   const fields = { ...previousRiskPoint, ...input, version: previousRiskPoint.version + 1 };
   const riskPoint = { ...fields, ...assessRisk(fields) };

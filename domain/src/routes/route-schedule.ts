@@ -1,4 +1,4 @@
-import type { Plant } from '../plants/plant-schema';
+import type { ShiftCalendar } from '../plants/plant-shifts';
 import { addDuration, DAY_MS, HOUR_MS, MINUTE_MS, type Instant } from '../time/instant';
 import {
   addDays,
@@ -12,7 +12,6 @@ import {
 import type { Frequency, Route } from './route-schema';
 
 export type Schedule = Pick<Route, 'frequency' | 'intervalHours' | 'dueTime' | 'dueWeekday'>;
-type PlantCalendar = Pick<Plant, 'timeZone' | 'shiftStartTimes'>;
 
 export interface Period {
   opensAt: Instant;
@@ -65,7 +64,7 @@ function createCalendarPeriod(
 
 function listPeriodsOnDates(
   schedule: Schedule,
-  { timeZone, shiftStartTimes }: PlantCalendar,
+  { timeZone, shiftStartTimes }: ShiftCalendar,
   dates: LocalDate[],
 ): Period[] {
   const { frequency, intervalHours, dueTime, dueWeekday } = schedule;
@@ -86,7 +85,7 @@ function listPeriodsOnDates(
 }
 
 /** The periods that are due after `startAt` and open before `endAt`, in time order. */
-export function listPeriods(schedule: Schedule, plant: PlantCalendar, startAt: Instant, endAt: Instant): Period[] {
+export function listPeriods(schedule: Schedule, plant: ShiftCalendar, startAt: Instant, endAt: Instant): Period[] {
   const firstDate = addDays(toLocalDate(startAt, plant.timeZone), -1);
   const lastDate = addDays(toLocalDate(endAt, plant.timeZone), 1);
   const dates = Array.from({ length: countDays(firstDate, lastDate) + 1 }, (_, index) => addDays(firstDate, index));
@@ -96,7 +95,7 @@ export function listPeriods(schedule: Schedule, plant: PlantCalendar, startAt: I
   return listPeriodsOnDates(schedule, plant, dates).filter(({ opensAt, dueAt }) => dueAt > minDueAt && opensAt < endAt);
 }
 
-export function findNextPeriod(schedule: Schedule, plant: PlantCalendar, now: Instant): Period | undefined {
+export function findNextPeriod(schedule: Schedule, plant: ShiftCalendar, now: Instant): Period | undefined {
   const searchDayCount = schedule.frequency === 'weekly' ? DAYS_PER_WEEK : 1;
   return listPeriods(schedule, plant, now, addDuration(now, searchDayCount * DAY_MS))[0];
 }

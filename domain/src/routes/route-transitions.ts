@@ -1,5 +1,5 @@
-import { ConflictError } from '../errors/domain-errors';
 import type { ActionContext } from '../records/action-context';
+import { assertNotArchived } from '../records/record-archival';
 import { assertCurrentVersion } from '../records/record-assertions';
 import {
   DEFAULT_SCHEDULE,
@@ -50,7 +50,7 @@ export function createRoute(
 
 /** Returns the route's next version. */
 export function reviseRoute(route: Route, input: RouteUpdate, checkpoints: Checkpoint[]): Route {
-  if (route.archivedAt !== null) throw new ConflictError('invalid_state', `route ${route.id} is archived`);
+  assertNotArchived(route);
   assertCurrentVersion(route, input.version);
   return { ...route, ...input, checkpoints, version: route.version + 1 };
 }

@@ -22,6 +22,12 @@ export function compareInstants(first: Instant, second: Instant): number {
   return Number(first > second) - Number(first < second);
 }
 
+/** Earliest first, and null last. */
+export function compareDeadlines(first: Instant | null, second: Instant | null): number {
+  if (first === null || second === null) return Number(first === null) - Number(second === null);
+  return compareInstants(first, second);
+}
+
 export function compareNewestFirst(first: { createdAt: Instant }, second: { createdAt: Instant }): number {
   return compareInstants(second.createdAt, first.createdAt);
 }

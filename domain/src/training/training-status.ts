@@ -1,4 +1,4 @@
-import { compareInstants } from '../time/instant';
+import { compareDeadlines, compareInstants } from '../time/instant';
 import { countDays, toLocalDate, type LocalDate } from '../time/plant-time';
 import type { TrainingRecord } from './training-record-schema';
 
@@ -47,10 +47,7 @@ export function hasValidPass({ state }: TrainingStatus): boolean {
 /** Most urgent first: by state, then by date, with an absent date last. */
 export function compareTrainingStatuses(first: TrainingStatus, second: TrainingStatus): number {
   const stateOrder = TRAINING_STATES.indexOf(first.state) - TRAINING_STATES.indexOf(second.state);
-  if (stateOrder !== 0) return stateOrder;
-  if (first.dueOn === null || second.dueOn === null)
-    return Number(first.dueOn === null) - Number(second.dueOn === null);
-  return countDays(second.dueOn, first.dueOn);
+  return stateOrder || compareDeadlines(first.dueOn, second.dueOn);
 }
 
 /** Oldest first. */

@@ -1,6 +1,6 @@
 import type { Permit } from '../permits/permit-schema';
 import { isPermitUnclosed } from '../permits/permit-status';
-import { compareInstants, compareNewestFirst, type Instant } from '../time/instant';
+import { compareDeadlines, compareNewestFirst, type Instant } from '../time/instant';
 import { toInstant, type LocalDate } from '../time/plant-time';
 import { WORK_ORDER_PRIORITIES, type WorkOrder, type WorkOrderState } from './work-order-schema';
 
@@ -33,16 +33,11 @@ export function listBlockingPermits(workOrder: WorkOrder, permits: readonly Perm
   return permits.filter((permit) => permit.workOrderId === workOrder.id && isPermitUnclosed(permit, now));
 }
 
-function compareDueTimes({ dueAt: first }: WorkOrder, { dueAt: second }: WorkOrder): number {
-  if (first === null || second === null) return Number(first === null) - Number(second === null);
-  return compareInstants(first, second);
-}
-
 /** Open orders by priority and then due date, followed by closed orders, newest first. */
 export function compareWorkOrders(first: WorkOrder, second: WorkOrder): number {
   if (!isWorkOrderOpen(first) || !isWorkOrderOpen(second)) {
     return Number(isWorkOrderOpen(second)) - Number(isWorkOrderOpen(first)) || compareNewestFirst(first, second);
   }
   const priorityOrder = WORK_ORDER_PRIORITIES.indexOf(second.priority) - WORK_ORDER_PRIORITIES.indexOf(first.priority);
-  return priorityOrder || compareDueTimes(first, second) || compareNewestFirst(first, second);
+  return priorityOrder || compareDeadlines(first.dueAt, second.dueAt) || compareNewestFirst(first, second);
 }

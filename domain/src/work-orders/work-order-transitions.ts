@@ -37,7 +37,7 @@ const INITIAL_FIELDS = {
   entries: [],
 } satisfies Partial<WorkOrder>;
 
-/** Has its own code because a queued command meets it when somebody else took the order first. */
+/** Has its own error code, because a queued command can arrive after `assigneeId` has changed. */
 function assertAssignee(isAssignee: boolean, workOrder: WorkOrder, { actor }: ActionContext): void {
   if (isAssignee) return;
   throw new DomainError(403, 'not_assignee', `user ${actor.id} is not the assignee of work order ${workOrder.id}`);

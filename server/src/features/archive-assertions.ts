@@ -1,5 +1,4 @@
 import { ConflictError } from '@plant-safety/domain/errors/domain-errors';
-import type { Instant } from '@plant-safety/domain/time/instant';
 import type { Transaction } from '../database/tables';
 
 const FIELDS_BY_TABLE = [
@@ -13,10 +12,6 @@ type References = Partial<Record<ReferenceField, string | string[] | null>>;
 
 function listReferencedIds(records: References[], fields: readonly ReferenceField[]): string[] {
   return records.flatMap((record) => fields.flatMap((field) => record[field] ?? []));
-}
-
-export function assertNotArchived({ id, archivedAt }: { id: string; archivedAt: Instant | null }): void {
-  if (archivedAt !== null) throw new ConflictError('invalid_state', `record ${id} is archived`);
 }
 
 /** A reference that `previousRecords` already have stays valid, so that an archival never blocks an unrelated edit. */

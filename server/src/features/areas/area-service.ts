@@ -1,9 +1,9 @@
 import type { Area, AreaInput, AreaUpdate } from '@plant-safety/domain/areas/area-schema';
 import { ConflictError } from '@plant-safety/domain/errors/domain-errors';
+import { archiveRecord, assertNotArchived } from '@plant-safety/domain/records/record-archival';
 import { assertAllowed, assertCurrentVersion } from '@plant-safety/domain/records/record-assertions';
 import { canAdministerPlant } from '@plant-safety/domain/users/user-roles';
 import type { RequestContext } from '../../database/transaction-context';
-import { assertNotArchived } from '../archive-assertions';
 import { deleteAreaMemberships, getAreaForUpdate, insertArea, isAreaInUse, updateAreaRow } from './area-repository';
 
 function assertCanEditAreas({ actor }: RequestContext): void {
@@ -35,7 +35,7 @@ export async function archiveArea(context: RequestContext, areaId: string): Prom
   if (await isAreaInUse(transaction, areaId)) {
     throw new ConflictError('area_in_use', `active records reference area ${areaId}`);
   }
-  const area = { ...previousArea, archivedAt: previousArea.archivedAt ?? now, version: previousArea.version + 1 };
+  const area = archiveRecord(previousArea, now);
   await updateAreaRow(transaction, area);
   await deleteAreaMemberships(transaction, areaId);
   return area;

@@ -1,14 +1,13 @@
 import { canEditCertificates } from '@plant-safety/domain/certificates/certificate-permissions';
-import {
-  hasRequiredKindName,
-  type Certificate,
-  type CertificateInput,
-  type CertificateUpdate,
+import type {
+  Certificate,
+  CertificateInput,
+  CertificateUpdate,
 } from '@plant-safety/domain/certificates/certificate-schema';
-import { ValidationError } from '@plant-safety/domain/errors/domain-errors';
-import { assertAllowed, assertCurrentVersion } from '@plant-safety/domain/records/record-assertions';
+import * as transitions from '@plant-safety/domain/certificates/certificate-transitions';
+import { archiveRecord } from '@plant-safety/domain/records/record-archival';
+import { assertAllowed } from '@plant-safety/domain/records/record-assertions';
 import type { RequestContext } from '../../database/transaction-context';
-import { assertNotArchived } from '../archive-assertions';
 import { assertActiveUsers } from '../users/user-service';
 import { getCertificateForUpdate, insertCertificate, updateCertificateRow } from './certificate-repository';
 
@@ -16,27 +15,10 @@ function assertCanEditCertificates({ actor }: RequestContext): void {
   assertAllowed(canEditCertificates(actor), actor, 'edit certificates');
 }
 
-function getStoredKindName(fields: Pick<CertificateInput, 'kind' | 'kindName'>): string | null {
-  if (!hasRequiredKindName(fields)) {
-    throw new ValidationError('kind_name_required', 'kind other requires kindName', 'kindName');
-  }
-  return fields.kind === 'other' ? (fields.kindName ?? null) : null;
-}
-
 export async function createCertificate(context: RequestContext, input: CertificateInput): Promise<Certificate> {
   assertCanEditCertificates(context);
   await assertActiveUsers(context.transaction, [input.holderId], 'holderId');
-  const certificate: Certificate = {
-    ...input,
-    id: input.id ?? context.commandId,
-    plantId: context.plantId,
-    kindName: getStoredKindName(input),
-    photoUrl: input.photoUrl ?? null,
-    remindedAt: null,
-    version: 1,
-    archivedAt: null,
-    createdAt: context.now,
-  };
+  const certificate = transitions.createCertificate(input, context);
   await insertCertificate(context.transaction, certificate);
   return certificate;
 }
@@ -48,19 +30,10 @@ export async function updateCertificate(
 ): Promise<Certificate> {
   assertCanEditCertificates(context);
   const previousCertificate = await getCertificateForUpdate(context.transaction, certificateId);
-  assertNotArchived(previousCertificate);
-  assertCurrentVersion(previousCertificate, input.version);
-  const fields = { ...previousCertificate, ...input };
-  const hasNewHolder = fields.holderId !== previousCertificate.holderId;
-  if (hasNewHolder) await assertActiveUsers(context.transaction, [fields.holderId], 'holderId');
-
-  const needsNewReminder = hasNewHolder || fields.expiresOn !== previousCertificate.expiresOn;
-  const certificate = {
-    ...fields,
-    kindName: getStoredKindName(fields),
-    remindedAt: needsNewReminder ? null : previousCertificate.remindedAt,
-    version: previousCertificate.version + 1,
-  };
+  const certificate = transitions.reviseCertificate(previousCertificate, input);
+  if (certificate.holderId !== previousCertificate.holderId) {
+    await assertActiveUsers(context.transaction, [certificate.holderId], 'holderId');
+  }
   await updateCertificateRow(context.transaction, certificate);
   return certificate;
 }
@@ -68,8 +41,7 @@ export async function updateCertificate(
 export async function archiveCertificate(context: RequestContext, certificateId: string): Promise<Certificate> {
   assertCanEditCertificates(context);
   const previousCertificate = await getCertificateForUpdate(context.transaction, certificateId);
-  const archivedAt = previousCertificate.archivedAt ?? context.now;
-  const certificate = { ...previousCertificate, archivedAt, version: previousCertificate.version + 1 };
+  const certificate = archiveRecord(previousCertificate, context.now);
   await updateCertificateRow(context.transaction, certificate);
   return certificate;
 }

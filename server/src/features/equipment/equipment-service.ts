@@ -1,12 +1,14 @@
 import { canEditEquipment } from '@plant-safety/domain/equipment/equipment-permissions';
 import type { Equipment, EquipmentInput, EquipmentUpdate } from '@plant-safety/domain/equipment/equipment-schema';
-import { assertAllowed, assertCurrentVersion } from '@plant-safety/domain/records/record-assertions';
+import * as transitions from '@plant-safety/domain/equipment/equipment-transitions';
+import { archiveRecord } from '@plant-safety/domain/records/record-archival';
+import { assertAllowed } from '@plant-safety/domain/records/record-assertions';
 import {
   assertNoOpenOrders,
   assertStatusMatchesOrders,
 } from '@plant-safety/domain/work-orders/equipment-repair-status';
 import type { RequestContext } from '../../database/transaction-context';
-import { assertNoArchivedReferences, assertNotArchived } from '../archive-assertions';
+import { assertNoArchivedReferences } from '../archive-assertions';
 import { archiveEquipmentPlans } from '../maintenance-plans/maintenance-plan-repository';
 import { listOpenWorkOrders } from '../work-orders/work-order-repository';
 import { getEquipmentForUpdate, insertEquipment, updateEquipmentRow } from './equipment-repository';
@@ -17,15 +19,7 @@ function assertCanEditEquipment({ actor }: RequestContext): void {
 
 export async function createEquipment(context: RequestContext, input: EquipmentInput): Promise<Equipment> {
   assertCanEditEquipment(context);
-  const equipment: Equipment = {
-    ...input,
-    id: input.id ?? context.commandId,
-    plantId: context.plantId,
-    status: input.status ?? 'running',
-    version: 1,
-    archivedAt: null,
-    createdAt: context.now,
-  };
+  const equipment = transitions.createEquipment(input, context);
   await assertNoArchivedReferences(context.transaction, [equipment]);
   await insertEquipment(context.transaction, equipment);
   return equipment;
@@ -38,11 +32,10 @@ export async function updateEquipment(
 ): Promise<Equipment> {
   assertCanEditEquipment(context);
   const previousEquipment = await getEquipmentForUpdate(context.transaction, equipmentId);
-  assertNotArchived(previousEquipment);
-  assertCurrentVersion(previousEquipment, input.version);
-  if (input.status)
+  const equipment = transitions.reviseEquipment(previousEquipment, input);
+  if (input.status) {
     assertStatusMatchesOrders(input.status, await listOpenWorkOrders(context.transaction, { equipmentId }));
-  const equipment = { ...previousEquipment, ...input, version: previousEquipment.version + 1 };
+  }
   await assertNoArchivedReferences(context.transaction, [equipment], [previousEquipment]);
   await updateEquipmentRow(context.transaction, equipment);
   return equipment;
@@ -54,8 +47,7 @@ export async function archiveEquipment(context: RequestContext, equipmentId: str
   await archiveEquipmentPlans(context.transaction, equipmentId, context.now);
   const previousEquipment = await getEquipmentForUpdate(context.transaction, equipmentId);
   assertNoOpenOrders(await listOpenWorkOrders(context.transaction, { equipmentId }));
-  const archivedAt = previousEquipment.archivedAt ?? context.now;
-  const equipment = { ...previousEquipment, archivedAt, version: previousEquipment.version + 1 };
+  const equipment = archiveRecord(previousEquipment, context.now);
   await updateEquipmentRow(context.transaction, equipment);
   return equipment;
 }

@@ -1,17 +1,18 @@
 import { canEditMaintenancePlans } from '@plant-safety/domain/maintenance-plans/maintenance-plan-permissions';
-import { getLeadDays, getNextDueDate } from '@plant-safety/domain/maintenance-plans/maintenance-plan-schedule';
+import { getNextDueDate } from '@plant-safety/domain/maintenance-plans/maintenance-plan-schedule';
 import type {
   MaintenancePlan,
   MaintenancePlanInput,
   MaintenancePlanUpdate,
 } from '@plant-safety/domain/maintenance-plans/maintenance-plan-schema';
-import { assertAllowed, assertCurrentVersion } from '@plant-safety/domain/records/record-assertions';
+import * as transitions from '@plant-safety/domain/maintenance-plans/maintenance-plan-transitions';
+import { archiveRecord } from '@plant-safety/domain/records/record-archival';
+import { assertAllowed } from '@plant-safety/domain/records/record-assertions';
 import { assertEquipmentNotArchived } from '@plant-safety/domain/work-orders/equipment-repair-status';
 import type { WorkOrder } from '@plant-safety/domain/work-orders/work-order-schema';
 import { getDueTime } from '@plant-safety/domain/work-orders/work-order-status';
 import { rescheduleWorkOrder } from '@plant-safety/domain/work-orders/work-order-transitions';
 import type { RequestContext } from '../../database/transaction-context';
-import { assertNotArchived } from '../archive-assertions';
 import { getEquipmentForUpdate } from '../equipment/equipment-repository';
 import { getPlant } from '../plants/plant-repository';
 import { findPlannedWorkOrderForUpdate, saveWorkOrderTransition } from '../work-orders/work-order-repository';
@@ -31,18 +32,7 @@ export async function createMaintenancePlan(
 ): Promise<MaintenancePlan> {
   assertCanEditPlans(context);
   assertEquipmentNotArchived(await getEquipmentForUpdate(context.transaction, input.equipmentId));
-  const { id = context.commandId, kind = 'preventive', description = '', intervalDays } = input;
-  const plan: MaintenancePlan = {
-    ...input,
-    id,
-    plantId: context.plantId,
-    kind,
-    description,
-    leadDays: getLeadDays({ kind, intervalDays }),
-    version: 1,
-    archivedAt: null,
-    createdAt: context.now,
-  };
+  const plan = transitions.createMaintenancePlan(input, context);
   await insertMaintenancePlan(context.transaction, plan);
   return plan;
 }
@@ -63,10 +53,7 @@ export async function updateMaintenancePlan(
 ): Promise<MaintenancePlan> {
   assertCanEditPlans(context);
   const previousPlan = await getMaintenancePlanForUpdate(context.transaction, planId);
-  assertNotArchived(previousPlan);
-  assertCurrentVersion(previousPlan, input.version);
-  const editedPlan = { ...previousPlan, ...input };
-  const plan = { ...editedPlan, leadDays: getLeadDays(editedPlan), version: previousPlan.version + 1 };
+  const plan = transitions.reviseMaintenancePlan(previousPlan, input);
   await updateMaintenancePlanRow(context.transaction, plan);
   if (plan.nextDueOn !== previousPlan.nextDueOn) await rescheduleOpenOrder(context, plan);
   return plan;
@@ -75,8 +62,7 @@ export async function updateMaintenancePlan(
 export async function archiveMaintenancePlan(context: RequestContext, planId: string): Promise<MaintenancePlan> {
   assertCanEditPlans(context);
   const previousPlan = await getMaintenancePlanForUpdate(context.transaction, planId);
-  const archivedAt = previousPlan.archivedAt ?? context.now;
-  const plan = { ...previousPlan, archivedAt, version: previousPlan.version + 1 };
+  const plan = archiveRecord(previousPlan, context.now);
   await updateMaintenancePlanRow(context.transaction, plan);
   return plan;
 }

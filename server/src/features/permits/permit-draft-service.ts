@@ -13,8 +13,8 @@ import { lockForAssignment } from '../users/assignment-lock';
 import { listActiveUsers } from '../users/user-repository';
 import { updatePermitGroup } from './permit-group-writes';
 import { notifyAboutPermit } from './permit-notifications';
+import { recordGasTest } from './permit-observation-service';
 import { getPermit, getPermitGroupForUpdate } from './permit-repository';
-import { recordGasTest } from './permit-service';
 import { insertPermit, savePermit } from './permit-writes';
 
 /** Loads every possible approver, and the active members among `userIds`. */

@@ -14,21 +14,11 @@ import { permitSchema } from '@plant-safety/domain/permits/permit-schema';
 import { idSchema, reasonInputSchema } from '@plant-safety/domain/records/field-schemas';
 import { createPageSchema } from '@plant-safety/domain/records/list-schemas';
 import { idParamsSchema as params, type HttpApp } from '../../http/route-types';
+import { approvePermit, cancelPermit, rejectPermit, releasePermit } from './permit-decision-service';
 import { createPermit, submitPermit, updatePermit } from './permit-draft-service';
+import { recordEntry, recordGasTest } from './permit-observation-service';
 import { getPermit, listPermits } from './permit-repository';
-import {
-  approvePermit,
-  cancelPermit,
-  checkMeasure,
-  closePermit,
-  recordEntry,
-  recordGasTest,
-  rejectPermit,
-  releasePermit,
-  resumePermit,
-  startPermit,
-  suspendPermit,
-} from './permit-service';
+import { checkMeasure, closePermit, resumePermit, startPermit, suspendPermit } from './permit-service';
 
 export function registerPermitRoutes(app: HttpApp): void {
   const response = { 200: permitSchema };

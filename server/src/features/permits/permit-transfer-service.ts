@@ -1,6 +1,6 @@
 import { listGroupPermits } from '@plant-safety/domain/permits/permit-group';
 import type { Permit } from '@plant-safety/domain/permits/permit-schema';
-import { hasPermitDuty, transferPermit } from '@plant-safety/domain/permits/permit-transfer';
+import { isAssignedToPermit, transferPermit } from '@plant-safety/domain/permits/permit-transfer';
 import type { RequestContext } from '../../database/transaction-context';
 import { listAreaSupervisorIds } from '../notifications/notification-service';
 import type { WorkTransfer } from '../users/work-transfer';
@@ -9,7 +9,7 @@ import { updatePermitGroup, type UpdatedPermitGroup } from './permit-group-write
 import { listParticipantIds, notifyAboutPermit, notifyStopWork } from './permit-notifications';
 import { listAllOpenPermitsForUpdate } from './permit-repository';
 
-/** Started work whose requester has no successor falls to the area's supervisors, who can close it. */
+/** The successor or, for started work whose requester has none, the area's supervisors, who can close it. */
 async function listNewOwnerIds(context: RequestContext, permit: Permit, userId: string): Promise<(string | null)[]> {
   const lastEvent = permit.history.at(-1);
   if (lastEvent?.action === 'transferred' && lastEvent.id === context.commandId) return [lastEvent.targetUserId];
@@ -27,7 +27,7 @@ export async function transferPermits(context: RequestContext, { userId, success
   const successorId = successor?.id ?? null;
   const openPermits = await listAllOpenPermitsForUpdate(context.transaction);
   const transferContext = { ...context, ...(await loadPlantDirectory(context, [])) };
-  for (const { id } of openPermits.filter((permit) => hasPermitDuty(permit, userId))) {
+  for (const { id } of openPermits.filter((permit) => isAssignedToPermit(permit, userId))) {
     const updatedGroup = await updatePermitGroup(context.transaction, id, (group) =>
       transferPermit(group, userId, successorId, transferContext),
     );

@@ -36,15 +36,7 @@ function createParameters(inputs: ParameterInput[]): Parameter[] {
 
 export async function createProcessCard(context: RequestContext, input: ProcessCardInput): Promise<ProcessCard> {
   assertCanEditProcessCards(context);
-  const card = {
-    ...input,
-    id: input.id ?? context.commandId,
-    plantId: context.plantId,
-    parameters: createParameters(input.parameters),
-    version: 1,
-    archivedAt: null,
-    createdAt: context.now,
-  };
+  const card = transitions.createProcessCard(input, createParameters(input.parameters), context);
   await assertNoArchivedReferences(context.transaction, [card, ...card.parameters]);
   await insertProcessCard(context.transaction, card);
   await insertRevision(context, card, null);

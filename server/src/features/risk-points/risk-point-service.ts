@@ -1,9 +1,10 @@
+import { archiveRecord } from '@plant-safety/domain/records/record-archival';
 import { assertAllowed } from '@plant-safety/domain/records/record-assertions';
 import { canEditRiskPoints } from '@plant-safety/domain/risk-points/risk-point-permissions';
 import type { RiskPoint, RiskPointInput, RiskPointUpdate } from '@plant-safety/domain/risk-points/risk-point-schema';
 import * as transitions from '@plant-safety/domain/risk-points/risk-point-transitions';
 import type { RequestContext } from '../../database/transaction-context';
-import { assertNoArchivedReferences, assertNotArchived } from '../archive-assertions';
+import { assertNoArchivedReferences } from '../archive-assertions';
 import { assertActiveUsers } from '../users/user-service';
 import type { WorkTransfer } from '../users/work-transfer';
 import {
@@ -34,7 +35,6 @@ export async function updateRiskPoint(
   assertCanEditRiskPoints(context);
   const { transaction } = context;
   const previousRiskPoint = await getRiskPointForUpdate(transaction, riskPointId);
-  assertNotArchived(previousRiskPoint);
   const riskPoint = transitions.reviseRiskPoint(previousRiskPoint, input);
   await assertNoArchivedReferences(transaction, [riskPoint], [previousRiskPoint]);
   if (input.ownerId) await assertActiveUsers(transaction, [input.ownerId], 'ownerId');
@@ -45,8 +45,7 @@ export async function updateRiskPoint(
 export async function archiveRiskPoint(context: RequestContext, riskPointId: string): Promise<RiskPoint> {
   assertCanEditRiskPoints(context);
   const previousRiskPoint = await getRiskPointForUpdate(context.transaction, riskPointId);
-  const archivedAt = previousRiskPoint.archivedAt ?? context.now;
-  const riskPoint = { ...previousRiskPoint, archivedAt, version: previousRiskPoint.version + 1 };
+  const riskPoint = archiveRecord(previousRiskPoint, context.now);
   await updateRiskPointRows(context.transaction, riskPoint);
   return riskPoint;
 }

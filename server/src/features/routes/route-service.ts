@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { archiveRecord } from '@plant-safety/domain/records/record-archival';
 import { assertAllowed } from '@plant-safety/domain/records/record-assertions';
 import { canEditRoutes } from '@plant-safety/domain/routes/route-permissions';
 import type {
@@ -68,11 +69,7 @@ export async function updateRoute(context: RequestContext, routeId: string, inpu
 export async function archiveRoute(context: RequestContext, routeId: string): Promise<Route> {
   assertCanEditRoutes(context);
   const previousRoute = await getRouteForUpdate(context.transaction, routeId);
-  const route = {
-    ...previousRoute,
-    archivedAt: previousRoute.archivedAt ?? context.now,
-    version: previousRoute.version + 1,
-  };
+  const route = archiveRecord(previousRoute, context.now);
   await insertRouteVersion(context.transaction, route);
   await rescheduleRounds(context, [route]);
   return route;

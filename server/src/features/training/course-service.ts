@@ -1,13 +1,15 @@
 import { ValidationError } from '@plant-safety/domain/errors/domain-errors';
 import { getFileId } from '@plant-safety/domain/files/file-schema';
-import { assertAllowed, assertCurrentVersion } from '@plant-safety/domain/records/record-assertions';
+import { archiveRecord } from '@plant-safety/domain/records/record-archival';
+import { assertAllowed } from '@plant-safety/domain/records/record-assertions';
 import {
   MATERIAL_CONTENT_TYPE,
   type Course,
   type CourseInput,
   type CourseUpdate,
 } from '@plant-safety/domain/training/course-schema';
-import { assertCourseUnarchived, isSameQuiz } from '@plant-safety/domain/training/quiz-rules';
+import * as transitions from '@plant-safety/domain/training/course-transitions';
+import { assertCourseUnarchived } from '@plant-safety/domain/training/quiz-rules';
 import { canEditCourses } from '@plant-safety/domain/training/training-permissions';
 import { isTrainingDue } from '@plant-safety/domain/training/training-status';
 import type { RequestContext } from '../../database/transaction-context';
@@ -41,38 +43,11 @@ async function saveAssignees(context: RequestContext, course: Course, previousAs
   await notifyAboutCourse(context, course, 'assigned', addedIds);
 }
 
-export function buildCourse(context: RequestContext, input: CourseInput): Course {
-  return {
-    materialText: null,
-    materialUrl: null,
-    materialName: null,
-    dueOn: null,
-    classHours: 0,
-    validityMonths: null,
-    ...input,
-    id: input.id ?? context.commandId,
-    plantId: context.plantId,
-    quizVersion: 1,
-    remindedAt: null,
-    version: 1,
-    archivedAt: null,
-    createdAt: context.now,
-  };
-}
-
-/** Returns the course's next version. */
-export function reviseCourse(previousCourse: Course, input: CourseUpdate): Course {
-  const course = { ...previousCourse, ...input, version: previousCourse.version + 1 };
-  if (!isSameQuiz(course.questions, previousCourse.questions)) course.quizVersion += 1;
-  if (course.materialUrl !== previousCourse.materialUrl) course.materialName = input.materialName ?? null;
-  return course;
-}
-
 export async function createCourse(context: RequestContext, input: CourseInput): Promise<Course> {
   const { transaction } = context;
   assertCanEditCourses(context);
   if (input.materialUrl) await assertPdfFile(context, input.materialUrl);
-  const course = buildCourse(context, input);
+  const course = transitions.createCourse(input, context);
   await insertCourseRow(transaction, course);
   await replaceCourseQuestions(transaction, course.id, input.questions);
   await saveAssignees(context, course, []);
@@ -83,11 +58,9 @@ export async function updateCourse(context: RequestContext, courseId: string, in
   const { transaction } = context;
   assertCanEditCourses(context);
   const previousCourse = await getCourseForUpdate(transaction, courseId);
-  assertCourseUnarchived(previousCourse);
-  assertCurrentVersion(previousCourse, input.version);
+  const course = transitions.reviseCourse(previousCourse, input);
   if (input.materialUrl) await assertPdfFile(context, input.materialUrl);
 
-  const course = reviseCourse(previousCourse, input);
   await updateCourseRow(transaction, course);
   if (input.questions) await replaceCourseQuestions(transaction, courseId, input.questions);
   if (input.assigneeIds) await saveAssignees(context, course, previousCourse.assigneeIds);
@@ -97,8 +70,7 @@ export async function updateCourse(context: RequestContext, courseId: string, in
 export async function archiveCourse(context: RequestContext, courseId: string): Promise<Course> {
   assertCanEditCourses(context);
   const previousCourse = await getCourseForUpdate(context.transaction, courseId);
-  const archivedAt = previousCourse.archivedAt ?? context.now;
-  const course = { ...previousCourse, archivedAt, version: previousCourse.version + 1 };
+  const course = archiveRecord(previousCourse, context.now);
   await updateCourseRow(context.transaction, course);
   return course;
 }

@@ -48,7 +48,11 @@ async function advanceHazard(context: RequestContext, verifiedOrder: WorkOrder):
   await notifyVerificationRequired(context, hazard);
 }
 
-async function releaseEquipment(transaction: Transaction, closedOrder: WorkOrder, leaveStopped = false): Promise<void> {
+async function updateStatusAfterRepair(
+  transaction: Transaction,
+  closedOrder: WorkOrder,
+  leaveStopped = false,
+): Promise<void> {
   if (closedOrder.startedAt === null) return;
   const equipment = await getEquipmentForUpdate(transaction, closedOrder.equipmentId);
   const openOrders = await listOpenWorkOrders(transaction, { equipmentId: equipment.id });
@@ -72,7 +76,7 @@ export async function verifyWorkOrder(
   }
   await advanceMaintenancePlan(context, workOrder);
   await advanceHazard(context, workOrder);
-  await releaseEquipment(transaction, workOrder, input.leaveStopped);
+  await updateStatusAfterRepair(transaction, workOrder, input.leaveStopped);
   await notifyWorkOrderClosed(context, workOrder);
   return workOrder;
 }
@@ -86,7 +90,7 @@ export async function cancelWorkOrder(
   const workOrder = transitions.cancelWorkOrder(await getWorkOrderForClosure(transaction, workOrderId), input, context);
   await saveWorkOrderTransition(transaction, workOrder);
   await advanceMaintenancePlan(context, workOrder);
-  await releaseEquipment(transaction, workOrder);
+  await updateStatusAfterRepair(transaction, workOrder);
   await notifyWorkOrderClosed(context, workOrder);
   return workOrder;
 }

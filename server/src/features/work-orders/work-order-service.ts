@@ -34,7 +34,7 @@ import {
 } from './work-order-repository';
 
 /** Locks the order's hazard, so that concurrent assignments cannot leave it without a verifier. */
-async function getAssignmentRecords(
+async function getAssignmentRecordsForUpdate(
   transaction: Transaction,
   workOrder: WorkOrder,
   assigneeId: string | null,
@@ -44,7 +44,7 @@ async function getAssignmentRecords(
   return { hazard, users: await listActiveUsers(transaction, { roles: ['supervisor'], ids }) };
 }
 
-/** Numbers, stores and announces a new order. */
+/** Allocates the number of a new order, inserts the order and sends its notifications. */
 export async function registerWorkOrder(context: PlantContext, unnumberedOrder: WorkOrder): Promise<WorkOrder> {
   const workOrder = { ...unnumberedOrder, number: await allocateRecordNumber(context.transaction, 'work_order') };
   await insertWorkOrder(context.transaction, workOrder);
@@ -66,7 +66,7 @@ export async function assignWorkOrder(
   const { transaction } = context;
   await lockForAssignment(context);
   const previousOrder = await getWorkOrderForUpdate(transaction, workOrderId);
-  const records = await getAssignmentRecords(transaction, previousOrder, input.assigneeId);
+  const records = await getAssignmentRecordsForUpdate(transaction, previousOrder, input.assigneeId);
   const workOrder = assignment.assignWorkOrder(previousOrder, input, context, records);
   await saveWorkOrderTransition(transaction, workOrder);
   await notifyWorkOrderAssigned(context, workOrder);
@@ -82,7 +82,7 @@ export async function startWorkOrder(
   const { transaction, actor } = context;
   await lockForAssignment(context);
   const previousOrder = await getWorkOrderForUpdate(transaction, workOrderId);
-  const records = await getAssignmentRecords(transaction, previousOrder, actor.id);
+  const records = await getAssignmentRecordsForUpdate(transaction, previousOrder, actor.id);
   const workOrder = transitions.startWorkOrder(previousOrder, input, context, records);
   await saveWorkOrderTransition(transaction, workOrder);
   const equipment = await getEquipmentForUpdate(transaction, workOrder.equipmentId);
@@ -126,7 +126,7 @@ export async function transferWorkOrders(context: RequestContext, { userId, succ
   const { transaction } = context;
   const successorId = successor?.id ?? null;
   for (const previousOrder of await listAssignedWorkOrdersForUpdate(transaction, userId)) {
-    const records = await getAssignmentRecords(transaction, previousOrder, successorId);
+    const records = await getAssignmentRecordsForUpdate(transaction, previousOrder, successorId);
     const workOrder = assignment.transferWorkOrder(previousOrder, successorId, context, records);
     await saveWorkOrderTransition(transaction, workOrder);
     if (workOrder.assigneeId) await notifyWorkOrderAssigned(context, workOrder);

@@ -5,7 +5,7 @@ import type { MessageKey } from '@plant-safety/locales/translator';
 import type { ExportContext } from '../export-context';
 import { GRID_COLUMN_COUNT, type FormCell, type FormRow, type TableSection } from './form-types';
 
-type Fact = [label: string, value: string | null];
+type Field = [label: string, value: string | null];
 
 interface FormColumn<Item> {
   header: string;
@@ -27,23 +27,23 @@ export function formatTimestamp(instant: Instant | null | undefined, timeZone: s
   return `${date} ${time}`;
 }
 
-export function buildFactRow(...facts: Fact[]): FormRow {
-  return facts.flatMap(([label, value]): FormRow => [
+export function buildFieldRow(...fields: Field[]): FormRow {
+  return fields.flatMap(([label, value]): FormRow => [
     { text: label, span: LABEL_SPAN, variant: 'label' },
-    { text: value || EMPTY_VALUE, span: GRID_COLUMN_COUNT / facts.length - LABEL_SPAN },
+    { text: value || EMPTY_VALUE, span: GRID_COLUMN_COUNT / fields.length - LABEL_SPAN },
   ]);
 }
 
-/** One row for each fact that has a value. */
-export function buildOptionalFactRows(...facts: Fact[]): FormRow[] {
-  return facts.filter(([, value]) => value).map((fact) => buildFactRow(fact));
+/** One row for each field that has a value. */
+export function buildOptionalFieldRows(...fields: Field[]): FormRow[] {
+  return fields.filter(([, value]) => value).map((field) => buildFieldRow(field));
 }
 
 export function buildLocationRow(
   { areaId, equipmentId }: { areaId: string; equipmentId: string | null },
   { t, getAreaName, getEquipmentTag, getEquipmentName }: ExportContext,
 ): FormRow {
-  return buildFactRow(
+  return buildFieldRow(
     [t('areas.area'), getAreaName(areaId)],
     [t('equipment.title'), equipmentId && `${getEquipmentTag(equipmentId)} ${getEquipmentName(equipmentId)}`],
   );

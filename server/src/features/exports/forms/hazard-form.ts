@@ -4,10 +4,10 @@ import type { ExportContext } from '../export-context';
 import { findFixEvent, findLastEvent } from '../history-lookup';
 import type { HazardLinks } from './form-repository';
 import {
-  buildFactRow,
+  buildFieldRow,
   buildHistorySection,
   buildLocationRow,
-  buildOptionalFactRows,
+  buildOptionalFieldRows,
   formatTimestamp,
 } from './form-rows';
 import type { Form, FormPhoto, PhotoSection, TableSection } from './form-types';
@@ -20,14 +20,17 @@ function buildReportSection(hazard: Hazard, { riskPointName }: HazardLinks, cont
   return {
     title: t('exports.form.details'),
     rows: [
-      buildFactRow([t('hazards.hazard'), hazard.title]),
-      buildFactRow([t('common.description'), hazard.description]),
+      buildFieldRow([t('hazards.hazard'), hazard.title]),
+      buildFieldRow([t('common.description'), hazard.description]),
       buildLocationRow(hazard, context),
-      buildFactRow(
+      buildFieldRow(
         [t('exports.fields.reporter'), getUserName(hazard.reporterId)],
         [t('exports.fields.reportedAt'), formatTimestamp(hazard.createdAt, timeZone)],
       ),
-      ...buildOptionalFactRows([t('riskPoints.riskPoint'), riskPointName], [t('exports.fields.clause'), hazard.clause]),
+      ...buildOptionalFieldRows(
+        [t('riskPoints.riskPoint'), riskPointName],
+        [t('exports.fields.clause'), hazard.clause],
+      ),
     ],
   };
 }
@@ -42,20 +45,20 @@ function buildFixSection(
   return {
     title: t('exports.form.fix'),
     rows: [
-      buildFactRow(
+      buildFieldRow(
         [t('exports.fields.hazardAssignee'), getUserName(hazard.assigneeId)],
         [t('hazards.assign.dueAt'), formatTimestamp(hazard.dueAt, timeZone)],
       ),
-      ...buildOptionalFactRows(
+      ...buildOptionalFieldRows(
         [t('hazards.detail.interimControl'), hazard.interimControl],
         [t('exports.fields.rectificationMeasures'), hazard.rectificationMeasures],
         [t('exports.fields.rectificationFunds'), hazard.rectificationFunds],
         [t('exports.fields.emergencyPlan'), hazard.emergencyPlan],
         [t('workOrders.title'), workOrderNumbers.join(t('common.listSeparator'))],
       ),
-      buildFactRow([t('exports.fields.fixNote'), fixEvent?.note ?? null]),
-      buildFactRow([t('exports.fields.fixedAt'), formatTimestamp(fixEvent?.at, timeZone)]),
-      buildFactRow(
+      buildFieldRow([t('exports.fields.fixNote'), fixEvent?.note ?? null]),
+      buildFieldRow([t('exports.fields.fixedAt'), formatTimestamp(fixEvent?.at, timeZone)]),
+      buildFieldRow(
         [t('exports.fields.verifier'), getUserName(verificationEvent?.userId)],
         [t('exports.fields.verifiedAt'), formatTimestamp(verificationEvent?.at, timeZone)],
       ),

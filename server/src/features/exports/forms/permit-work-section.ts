@@ -3,13 +3,13 @@ import { formatReading } from '@plant-safety/locales/reading-formatter';
 import type { Translate } from '@plant-safety/locales/translator';
 import type { ExportContext } from '../export-context';
 import type { PermitRow } from '../export-repository';
-import { buildFactRow, buildLocationRow, buildOptionalFactRows, formatTimestamp } from './form-rows';
+import { buildFieldRow, buildLocationRow, buildOptionalFieldRows, formatTimestamp } from './form-rows';
 import type { TableSection } from './form-types';
 
-/** The grade, followed by the facts that it is derived from. */
+/** The grade, followed by the fields that it is derived from. */
 function formatGrade(permit: Permit, t: Translate): string {
   const { grade, hotWorkZone, heightMeters, heightHazardFactors, loadTonnes, gradeUpgrade } = permit;
-  const facts = [
+  const fields = [
     grade && t(`permits.grade.names.${grade}`),
     hotWorkZone && t(`permits.grade.zones.${hotWorkZone}`),
     heightMeters !== null && formatReading(heightMeters, 'm'),
@@ -17,15 +17,15 @@ function formatGrade(permit: Permit, t: Translate): string {
     loadTonnes !== null && formatReading(loadTonnes, 't'),
     gradeUpgrade && t(`permits.grade.upgrades.${gradeUpgrade}`),
   ];
-  return facts.filter(Boolean).join(' · ');
+  return fields.filter(Boolean).join(' · ');
 }
 
 function formatWorker({ name, userId, certificateExpiresOn }: PermitWorker, t: Translate): string {
-  const facts = [
+  const fields = [
     userId === null && t('permits.people.contractor'),
     certificateExpiresOn && `${t('permits.form.certificateExpiry')} ${certificateExpiresOn}`,
   ];
-  const details = facts.filter(Boolean).join(t('common.listSeparator'));
+  const details = fields.filter(Boolean).join(t('common.listSeparator'));
   return details ? t('exports.form.withDetails', { text: name, details }) : name;
 }
 
@@ -35,19 +35,19 @@ export function buildWorkSection(permit: PermitRow, context: ExportContext): Tab
   return {
     title: t('exports.form.details'),
     rows: [
-      buildFactRow([t('exports.fields.job'), permit.description]),
+      buildFieldRow([t('exports.fields.job'), permit.description]),
       buildLocationRow(permit, context),
-      buildFactRow([t('exports.fields.location'), permit.location]),
-      buildFactRow(
+      buildFieldRow([t('exports.fields.location'), permit.location]),
+      buildFieldRow(
         [t('exports.fields.validFrom'), formatTimestamp(permit.startAt, timeZone)],
         [t('exports.fields.validUntil'), formatTimestamp(permit.endAt, timeZone)],
       ),
-      buildFactRow(
+      buildFieldRow(
         [t('permits.people.requester'), getUserName(permit.requesterId)],
         [t('permits.people.attendant'), getUserName(permit.attendantId)],
       ),
-      buildFactRow([t('exports.fields.workers'), workers]),
-      ...buildOptionalFactRows(
+      buildFieldRow([t('exports.fields.workers'), workers]),
+      ...buildOptionalFieldRows(
         [t('permits.grade.label'), formatGrade(permit, t)],
         [t('exports.fields.linkedPermit'), permit.linkedPermitNumber],
         [t('workOrders.workOrder'), permit.workOrderNumber],

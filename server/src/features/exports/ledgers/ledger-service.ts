@@ -26,7 +26,7 @@ const LEDGER_FACTORIES: Record<LedgerResource, (request: LedgerRequest) => Table
   'work-orders': createWorkOrderLedger,
 };
 
-/** Every refusal precedes the first byte. The rows are read while the returned stream is consumed. */
+/** All validation precedes the first byte. The rows are read while the returned stream is consumed. */
 export async function exportLedger(
   runRead: ReadRunner,
   resource: LedgerResource,

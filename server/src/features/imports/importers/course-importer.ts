@@ -7,8 +7,8 @@ import {
   type Course,
   type QuestionInput,
 } from '@plant-safety/domain/training/course-schema';
+import { createCourse, reviseCourse } from '@plant-safety/domain/training/course-transitions';
 import { listCoursesWithAnswers } from '../../training/course-repository';
-import { buildCourse, reviseCourse } from '../../training/course-service';
 import { mapInBatches } from '../batch-iterator';
 import { createNameIndex, getMatchKey, type NameIndex } from '../matching/name-index';
 import { upsertCourses, type CourseWithAnswers } from '../record-writers';
@@ -107,7 +107,7 @@ function planCourse(
   const removedItemCount = stored?.questions.filter(({ text }) => !questionKeys.has(getMatchKey(text))).length;
   const course = stored
     ? reviseCourse(stored, fields)
-    : buildCourse(context, { id: randomUUID(), title, assigneeIds: [], ...fields });
+    : createCourse({ id: randomUUID(), title, assigneeIds: [], ...fields }, context);
   return {
     record: { ...course, questions },
     change: { action: getAction(stored, fields), name: title, itemCount: questions.length, removedItemCount },

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { EQUIPMENT_STATUSES, equipmentSchema, type Equipment } from '@plant-safety/domain/equipment/equipment-schema';
+import { createEquipment, reviseEquipment } from '@plant-safety/domain/equipment/equipment-transitions';
 import { keepsEquipmentUnderRepair } from '@plant-safety/domain/work-orders/equipment-repair-status';
 import { listWorkingSetEquipment } from '../../equipment/equipment-repository';
 import { listWorkingSetWorkOrders } from '../../work-orders/work-order-repository';
@@ -37,7 +38,7 @@ const parseStatus = createChoiceParser(EQUIPMENT_STATUSES, (status) => [
 ]);
 
 async function planImport(context: ImportContext, rows: ImportRow<Column>[]): Promise<ImportPlan> {
-  const { transaction, plantId, now, areas } = context;
+  const { transaction, areas } = context;
   const storedEquipment = await listWorkingSetEquipment(context, null);
   const startedOrders = (await listWorkingSetWorkOrders(context, null)).filter(keepsEquipmentUnderRepair);
   const idsUnderRepair = new Set(startedOrders.map(({ equipmentId }) => equipmentId));
@@ -60,8 +61,8 @@ async function planImport(context: ImportContext, rows: ImportRow<Column>[]): Pr
 
     const fields = { name, areaId: area.id, status: status ?? stored?.status ?? 'running' };
     const record = stored
-      ? { ...stored, ...fields, version: stored.version + 1 }
-      : { id: randomUUID(), plantId, tag, version: 1, archivedAt: null, createdAt: now, ...fields };
+      ? reviseEquipment(stored, fields)
+      : createEquipment({ id: randomUUID(), tag, ...fields }, context);
     return { record, change: { action: getAction(stored, fields), name, tag: record.tag, areaName: area.name } };
   }
 
