@@ -1,5 +1,6 @@
 import type { CSSProperties, ReactElement } from 'react';
 import { useDeviceSettings, type DeviceSettings } from './device-settings';
+import { useTabLock } from './use-tab-lock';
 
 const SWITCHES: [keyof DeviceSettings, string][] = [
   ['isAirplaneMode', 'Airplane mode'],
@@ -26,14 +27,22 @@ const frameStyle: CSSProperties = {
 
 export function DeviceFrame(): ReactElement {
   const settings = useDeviceSettings();
+  const tabLockState = useTabLock();
+  if (tabLockState === 'blocked') {
+    return (
+      <main style={pageStyle}>
+        <p>The preview is open in another tab. Close that tab, or use a private window for a second phone.</p>
+      </main>
+    );
+  }
   return (
     <main style={pageStyle}>
-      <iframe title="Plant Safety" src={window.location.href} style={frameStyle} />
+      {tabLockState === 'acquired' && <iframe title="Plant Safety" src={window.location.href} style={frameStyle} />}
       <section style={{ width: 300 }}>
         <h1>Phone preview</h1>
         <p>
           The camera, pickers and pushes are simulated. The demo plant and its people are fictional; the terminal lists
-          their accounts. To scan equipment, type its tag, such as P-201A.
+          their accounts. To scan equipment, type its tag, such as P-201A. For a second phone, open a private window.
         </p>
         {SWITCHES.map(([name, label]) => (
           <label key={name} style={{ display: 'block', padding: '6px 0' }}>
