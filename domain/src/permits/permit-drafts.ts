@@ -110,6 +110,13 @@ export function linkPermits(draft: Permit, linkedPermit: Permit, { actor, now }:
     const message = `a pair has the types hot_work and confined_space, not ${draft.type} and ${linkedPermit.type}`;
     throw new ValidationError('invalid_permit_link', message, 'linkedPermitId');
   }
+  if (draft.areaId !== linkedPermit.areaId) {
+    throw new ValidationError(
+      'invalid_permit_link',
+      `linked permit ${linkedPermit.id} requires areaId ${linkedPermit.areaId}`,
+      'linkedPermitId',
+    );
+  }
   assertSharedWindow(draft, linkedPermit);
   return {
     permit: { ...draft, linkedPermitId: linkedPermit.id },
@@ -124,7 +131,8 @@ function applyUpdate(permit: Permit, update: PermitUpdate, context: DraftContext
   if (isRelocated && permit.gasTests.length > 0) {
     throw new ConflictError('tested_location_fixed', `gas tests of permit ${permit.id} fix its areaId and equipmentId`);
   }
-  return { ...permit, ...fields, measures: buildMeasures(input, permit.measures, context) };
+  // A check applies to the location where it was made.
+  return { ...permit, ...fields, measures: buildMeasures(input, isRelocated ? [] : permit.measures, context) };
 }
 
 /** A linked draft takes the same update, without the additional measures. */

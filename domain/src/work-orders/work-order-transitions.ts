@@ -154,6 +154,12 @@ export function completeWorkOrder(workOrder: WorkOrder, input: WorkOrderCompleti
 }
 
 /** `permits` contains at least the order's unclosed permits. */
+function assertPermitsClosed(workOrder: WorkOrder, permits: readonly Permit[], { now }: ActionContext): void {
+  const [permit] = listBlockingPermits(workOrder, permits, now);
+  if (!permit) return;
+  throw new ConflictError('unclosed_permit', `permit ${permit.id} of work order ${workOrder.id} is not closed`);
+}
+
 export function verifyWorkOrder(
   workOrder: WorkOrder,
   input: WorkOrderVerification,
@@ -166,16 +172,20 @@ export function verifyWorkOrder(
     const history = appendEvent(workOrder.history, 'verification_failed', context, input);
     return { ...workOrder, state: 'in_progress', completedAt: null, history };
   }
-  const [permit] = listBlockingPermits(workOrder, permits, context.now);
-  if (permit)
-    throw new ConflictError('unclosed_permit', `permit ${permit.id} of work order ${workOrder.id} is not closed`);
+  assertPermitsClosed(workOrder, permits, context);
   const history = appendEvent(workOrder.history, 'verified', context, input);
   return { ...workOrder, state: 'verified', closedAt: context.now, history };
 }
 
-export function cancelWorkOrder(workOrder: WorkOrder, input: WorkOrderCancellation, context: ActionContext): WorkOrder {
+export function cancelWorkOrder(
+  workOrder: WorkOrder,
+  input: WorkOrderCancellation,
+  context: ActionContext,
+  permits: readonly Permit[],
+): WorkOrder {
   assertAllowed(isWorkOrderCanceller(context.actor, workOrder), context.actor, `cancel work order ${workOrder.id}`);
   assertState(workOrder, [...UNFINISHED_STATES, 'done']);
+  assertPermitsClosed(workOrder, permits, context);
   const history = appendEvent(workOrder.history, 'cancelled', context, input);
   return { ...workOrder, state: 'cancelled', closedAt: context.now, history };
 }

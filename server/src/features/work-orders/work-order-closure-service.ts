@@ -87,7 +87,9 @@ export async function cancelWorkOrder(
   input: WorkOrderCancellation,
 ): Promise<WorkOrder> {
   const { transaction } = context;
-  const workOrder = transitions.cancelWorkOrder(await getWorkOrderForClosure(transaction, workOrderId), input, context);
+  const previousOrder = await getWorkOrderForClosure(transaction, workOrderId);
+  const permits = await listUnclosedPermits(transaction, { workOrderId });
+  const workOrder = transitions.cancelWorkOrder(previousOrder, input, context, permits);
   await saveWorkOrderTransition(transaction, workOrder);
   await advanceMaintenancePlan(context, workOrder);
   await updateStatusAfterRepair(transaction, workOrder);

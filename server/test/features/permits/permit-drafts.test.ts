@@ -99,6 +99,22 @@ describe('editing', () => {
     expect(await getFailure(plant.worker, `/permits/${id}`, update, 'PATCH')).toBe('409 tested_location_fixed');
   });
 
+  test('a move to other equipment clears the checks', async () => {
+    const { id, measures } = await createDraftPermit(plant);
+    await plant.worker.put(`/permits/${id}/measures/${measures[0].id}`, { checked: true });
+
+    const permit = await plant.worker.patch(`/permits/${id}`, { equipmentId: (await plant.addEquipment()).id });
+
+    expect(permit.measures.filter((measure) => measure.checked)).toEqual([]);
+  });
+
+  test('a permit cannot link to one in another area', async () => {
+    const { id: linkedPermitId } = await createDraftPermit(plant, { type: 'confined_space' });
+    const { id: areaId } = await plant.admin.post('/areas', { name: 'Tank farm' });
+
+    await expect(createDraftPermit(plant, { linkedPermitId, areaId })).rejects.toThrow('requires areaId');
+  });
+
   test('only the requester edits', async () => {
     const { id } = await createDraftPermit(plant);
 

@@ -22,6 +22,12 @@ test('an active permit blocks verification', async () => {
   expect(await getVerificationFailure()).toBe('409 unclosed_permit');
 });
 
+test('an active permit blocks cancellation', async () => {
+  await createActivePermit(plant, { workOrderId: workOrder.id });
+
+  expect(await getFailure(plant.admin, `/work-orders/${workOrder.id}/cancel`)).toBe('409 unclosed_permit');
+});
+
 test('a suspended permit blocks verification', async () => {
   const permit = await createActivePermit(plant, { workOrderId: workOrder.id });
   await plant.admin.post(`/permits/${permit.id}/suspend`, { note: 'Smell of gas' });
