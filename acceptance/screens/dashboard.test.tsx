@@ -43,3 +43,11 @@ test('a worker is told that the dashboard is not for their role', async () => {
 
   expect(screen.getByText('Not allowed for your role')).toBeVisible();
 });
+
+test("an unassigned major hazard is a manager's next task on Home", async () => {
+  await launchApp(server, { user: plant.admin });
+
+  await pressControl('Open hazard');
+
+  expect(await screen.findByRole('heading', { name: 'Interlock bypassed' })).toBeVisible();
+});

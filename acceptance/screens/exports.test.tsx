@@ -49,7 +49,7 @@ test("an earlier month's hot work permits are shared as one PDF", async () => {
   });
 });
 
-test('a refusal stays on the screen until a choice changes', async () => {
+test('an error stays on the screen until a choice changes', async () => {
   await launchApp(server, { user: plant.admin, url: '/exports/permits' });
   await pressControl('Export');
   await screen.findByText(/No permits match/);

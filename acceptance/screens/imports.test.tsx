@@ -47,7 +47,7 @@ test('undecodable text offers the choice of an encoding', async () => {
   expect(await screen.findByText('进料泵')).toBeOnTheScreen();
 });
 
-test('a file above the size limit is refused with that limit', async () => {
+test('a file above the size limit is rejected with that limit', async () => {
   await pickFile(Buffer.alloc(11 * 1024 * 1024));
 
   expect(await screen.findByText(/larger than 10 MB/)).toBeOnTheScreen();

@@ -70,7 +70,7 @@ test('a test alert goes through the server and its provider', async () => {
   expect(phone.push.shownNotifications).toMatchObject([{ body: 'Alerts reach this phone.' }]);
 });
 
-test("a test alert shows the provider's refusal", async () => {
+test("a test alert shows the provider's permanent failure", async () => {
   await sendTestAlert({ result: 'permanent_failure' });
 
   expect(await screen.findByText('The push service refused it. Tell your plant admin.')).toBeOnTheScreen();

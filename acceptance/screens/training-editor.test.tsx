@@ -47,7 +47,7 @@ test('a title and one question make a course', async () => {
   });
 });
 
-test('a question without a correct option is refused', async () => {
+test('a question without a correct option fails validation', async () => {
   await openEditor();
   await enterNewQuestion();
   await pressControl('Done');

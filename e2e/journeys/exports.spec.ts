@@ -21,7 +21,7 @@ test("a period's hot work permits become one PDF", async ({ openPhone, t }) => {
   expect(await shareFile(phone, t('exports.export'))).toBe('%PDF');
 });
 
-test('an export shows its progress, a refusal and a missing connection', async ({ openPhone, t, translateError }) => {
+test('an export shows its progress, an error and a missing connection', async ({ openPhone, t, translateError }) => {
   const phone = await openPhone('supervisor', '/exports/permits');
   await phone.openPicker(t('exports.period.label'));
   await phone.enterText(t('common.search'), '2026');
@@ -35,7 +35,7 @@ test('an export shows its progress, a refusal and a missing connection', async (
 
   await (await pausedRequest).continue();
   await expect(phone.getText(translateError('no_permits'))).toBeVisible();
-  await phone.captureScreen('export-refused');
+  await phone.captureScreen('export-error');
 
   await phone.openPath('/exports/equipment');
   await phone.setDeviceSettings({ isAirplaneMode: true });

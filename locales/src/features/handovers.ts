@@ -33,6 +33,7 @@ export const handoverMessages = {
     missedRounds: ['Missed or unfinished rounds', '漏检或未完成的巡检'],
     equipmentUnderRepair: ['Equipment under repair', '维修中的设备'],
     nothingToReport: ['Nothing to report', '无遗留事项'],
+    nothingElse: ['Nothing else to report', '其余各项无遗留'],
     notDone: ['Not done', '未完成'],
     none: ['None', '无'],
     unavailable: ['The summary needs a connection. Tap to try again.', '汇总遗留事项需要联网，点击重试。'],

@@ -13,6 +13,7 @@ import { RoleGuard } from '../../ui/screens/role-guard';
 import { Screen } from '../../ui/screens/screen';
 import { EmptyState } from '../../ui/states/empty-state';
 import { AreaField } from '../areas/area-fields';
+import { useDefaultAreaId } from '../areas/use-areas';
 import { EquipmentField } from '../equipment/equipment-fields';
 import { buildLabelRequest } from './export-actions';
 import { ExportFooter } from './export-footer';
@@ -47,7 +48,8 @@ export function LabelScreen({ routeId }: { routeId?: string }): ReactElement {
   const t = useTranslate();
   const title = t('exports.labels.title');
   const [scope, setScope] = useState<LabelScope>(routeId ? 'routeId' : 'areaId');
-  const [selectedIds, setSelectedIds] = useState<LabelFilter>({ routeId });
+  const areaId = useDefaultAreaId() ?? undefined;
+  const [selectedIds, setSelectedIds] = useState<LabelFilter>({ areaId, routeId });
   const filter: LabelFilter = { [scope]: selectedIds[scope] };
   const selection = useLabels(filter);
   const firstLabel = selection?.labels[0];

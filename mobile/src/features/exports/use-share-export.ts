@@ -13,7 +13,7 @@ export interface ExportRequest {
   query?: QueryParameters;
   nameParts: (string | null | undefined)[];
   format: ExportFormat;
-  /** The export is refused while one of these records has a pending command. */
+  /** The export fails while one of these records has a pending command. */
   recordIds?: (string | null)[];
 }
 

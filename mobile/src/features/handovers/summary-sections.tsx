@@ -34,6 +34,7 @@ export function SummarySections({ summary }: { summary: HandoverSummary }): Reac
   const t = useTranslate();
   const groups = useSummaryGroups(summary);
   const emptyGroups = groups.filter(({ items }) => items.length === 0);
+  const hasItems = emptyGroups.length < groups.length;
   return (
     <>
       {groups.map(({ title, items }) => (
@@ -42,7 +43,7 @@ export function SummarySections({ summary }: { summary: HandoverSummary }): Reac
         </ListSection>
       ))}
       {emptyGroups.length > 0 && (
-        <Section title={t('handovers.summary.nothingToReport')}>
+        <Section title={t(hasItems ? 'handovers.summary.nothingElse' : 'handovers.summary.nothingToReport')}>
           <Card>
             {emptyGroups.map(({ title }) => (
               <Row key={title} gap="md">

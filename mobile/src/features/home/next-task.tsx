@@ -14,6 +14,7 @@ import { joinFacts, Text } from '../../ui/text';
 import { spacing } from '../../ui/theme';
 import { openRoundRun } from '../rounds/round-navigation';
 import { useProgressText } from '../rounds/use-rounds';
+import { useHazardDecisions } from './use-hazard-decisions';
 import type { Tasks } from './use-tasks';
 
 interface RecordTask {
@@ -71,19 +72,20 @@ function NextRecord({ recordType, id, title, number, typeName, areaId, dueAt }: 
   );
 }
 
-/** A permit comes first because a crew is waiting for it, then a major hazard. */
+/** A permit comes first because a crew is waiting for it, then a major hazard to fix, assign or verify. */
 export function NextTask({ tasks }: { tasks: Tasks }): ReactElement | null {
   const t = useTranslate();
+  const hazards = [...tasks.hazards, ...useHazardDecisions()];
   const [permit] = tasks.permits;
   if (permit) {
     const typeName = t(`permits.types.${permit.type}`);
     return <NextRecord recordType="permit" {...permit} title={permit.description} typeName={typeName} />;
   }
-  const majorHazard = tasks.hazards.find(({ grade }) => grade === 'major');
-  if (majorHazard) return <NextRecord recordType="hazard" {...majorHazard} />;
+  const majorHazard = hazards.find(({ grade }) => grade === 'major');
+  if (majorHazard) return <NextRecord recordType="hazard" {...majorHazard} typeName={t('hazards.grades.major')} />;
   const [round] = tasks.rounds;
   if (round) return <NextRound round={round} />;
-  const [hazard] = tasks.hazards;
+  const [hazard] = hazards;
   if (hazard) return <NextRecord recordType="hazard" {...hazard} />;
   const [workOrder] = tasks.workOrders;
   if (workOrder) return <NextRecord recordType="work_order" {...workOrder} />;
