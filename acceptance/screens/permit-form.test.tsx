@@ -118,3 +118,10 @@ test('a typed gas reading survives a change of the scope', async () => {
 
   expect(await screen.findByDisplayValue('18')).toBeVisible();
 });
+
+test("an unstarted permit is on its requester's Home", async () => {
+  const { description } = await createDraftPermit(plant);
+  await launchApp(server, { user: plant.worker });
+
+  expect(await screen.findByText(description)).toBeVisible();
+});

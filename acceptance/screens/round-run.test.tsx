@@ -187,3 +187,12 @@ test("a round's summary opens the risk point of a checkpoint", async () => {
 
   expect(await screen.findByText(riskPoint.measures[0])).toBeVisible();
 });
+
+test("a route whose round of today is done names tomorrow's", async () => {
+  const { route, round } = await createRound(plant, { checkpoints: [LEAK_CHECKPOINT] });
+  await recordResult(plant.worker, round, route.checkpoints[0], true);
+  await plant.worker.post(`/rounds/${round.id}/submit`, { routeVersion: route.version });
+  await launchApp(server, { user: plant.worker, url: `/routes/${route.id}` });
+
+  expect(await screen.findByText('Next round due: Tomorrow 23:59')).toBeVisible();
+});

@@ -91,5 +91,5 @@ test("a supervisor changes a maintenance plan's interval", async ({ openPhone, t
   await phone.captureScreen('maintenance-plan-form');
   await phone.tapControl(t('common.save'));
 
-  await expect(phone.getText(new RegExp(`^${t('maintenancePlans.everyDays', { count: 45 })} · `))).toBeVisible();
+  await expect(phone.getText(new RegExp(`^${t('maintenancePlans.everyDays', { days: 45 })} · `))).toBeVisible();
 });

@@ -75,6 +75,7 @@ export const permitMessages = {
       '动火、进入受限空间等特殊作业须先办理作业票。',
     ],
     timeLeft: ['{{duration}} left', '剩余 {{duration}}'],
+    unstarted: ['My permit requests', '我申请的作业票'],
     activeWork: ['Work in my areas now', '本区域正在作业'],
   },
   people: {
@@ -271,8 +272,8 @@ export const permitErrors: ErrorMessages = {
     '审批人须为主管、安全员或主要负责人，且不能是申请人。',
   ],
   invalid_permit_link: [
-    'A link joins one hot work and one confined space permit.',
-    '只能将一张动火票与一张受限空间票关联。',
+    'A link joins one hot work and one confined space permit in the same area.',
+    '只能将同一区域的一张动火票与一张受限空间票关联。',
   ],
   linked_window_differs: ['Linked permits have the same start and end.', '关联作业票的起止时间必须一致。'],
   measures_unchecked: ['Check every safety measure first.', '请先确认全部安全措施。'],

@@ -66,6 +66,7 @@ export const workOrderMessages = {
   log: {
     title: ['Labour and parts', '工时与备件'],
     labourHours: ['Hours worked', '工时'],
+    moreHours: ['More hours', '追加工时'],
     hourUnit: ['h', '小时'],
     alreadyLogged: ['Already logged: {{hours}} h', '已记录 {{hours}} 小时'],
     parts: ['Parts used', '使用的备件'],
@@ -156,5 +157,5 @@ export const workOrderErrors: ErrorMessages = {
     '没有其他人可以验收关联的隐患。请选择其他人员，或增加一名主管。',
   ],
   not_assignee: ["This work order isn't assigned to you.", '该工单未派给您。'],
-  unclosed_permit: ['Close the permits of this work order before you verify it.', '请先关闭该工单的作业票，再验收。'],
+  unclosed_permit: ['Close the permits of this work order first.', '请先关闭该工单的作业票。'],
 };

@@ -5,6 +5,7 @@ import { selectAreaSupervisors } from '@plant-safety/domain/users/user-roles';
 import type { User } from '@plant-safety/domain/users/user-schema';
 import type { ReactElement } from 'react';
 import { useTranslate } from '../../session/use-account';
+import { useLinkedRecords } from '../../session/use-online-query';
 import { useStoredRecord, useStoredRecords } from '../../session/use-records';
 import { useTimeFormatter } from '../../session/use-time-formatter';
 import { FactList } from '../../ui/fact-list';
@@ -20,6 +21,7 @@ import { Section } from '../../ui/section';
 import { joinFacts, Text } from '../../ui/text';
 import { useHazardShareMenuItem } from '../exports/export-actions';
 import { formatAlternativeNames } from '../users/user-text';
+import { findCompletionNote } from '../work-orders/work-order-text';
 import { useHazardActions } from './hazard-actions';
 import { HazardGradeBadge, HazardStateBadge } from './hazard-badges';
 import { HazardLinks } from './hazard-links';
@@ -61,9 +63,11 @@ function HazardDetail({ hazard }: { hazard: Hazard }): ReactElement {
   const { formatDueDay } = useTimeFormatter();
   const area = useStoredRecord('area', hazard.areaId);
   const assignee = useStoredRecord('user', hazard.assigneeId);
+  const workOrders = useLinkedRecords('work_order', { hazardId: hazard.id }).items;
   const { buttons, menuItems, sheet } = useHazardActions(hazard);
   const shareMenuItem = useHazardShareMenuItem(hazard);
   const waitingText = useWaitingText(hazard);
+  const repairNotes = workOrders.flatMap((workOrder) => findCompletionNote(workOrder) ?? []);
   const dueText = FIX_STATES.includes(hazard.state) && hazard.dueAt && formatDueDay(hazard.dueAt);
 
   return (
@@ -87,11 +91,12 @@ function HazardDetail({ hazard }: { hazard: Hazard }): ReactElement {
       )}
       <FactList
         facts={[
+          { label: t('workOrders.detail.completionNote'), value: repairNotes.join('\n') },
           { label: t('hazards.detail.interimControl'), value: hazard.interimControl },
           { label: t('hazards.major.clause'), value: hazard.clause && formatClause(hazard.clause, t) },
         ]}
       />
-      <HazardLinks hazard={hazard} />
+      <HazardLinks hazard={hazard} workOrders={workOrders} />
       <RectificationPlan hazard={hazard} />
       <Timeline history={hazard.history} getMessageKey={(action) => `hazards.events.${action}`} />
       {sheet}

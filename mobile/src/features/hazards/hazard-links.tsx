@@ -1,8 +1,8 @@
 import type { Hazard } from '@plant-safety/domain/hazards/hazard-schema';
 import { UNFIXED_STATES } from '@plant-safety/domain/hazards/hazard-status';
+import type { WorkOrder } from '@plant-safety/domain/work-orders/work-order-schema';
 import type { ReactElement } from 'react';
 import { useTranslate } from '../../session/use-account';
-import { useLinkedRecords } from '../../session/use-online-query';
 import { ListCard } from '../../ui/card';
 import { AddRecordRow } from '../../ui/records/add-record-row';
 import { EquipmentLinkRow } from '../equipment/equipment-rows';
@@ -12,9 +12,8 @@ import { openWorkOrderForm } from '../work-orders/work-order-navigation';
 import { WorkOrderLinkRow } from '../work-orders/work-order-rows';
 
 /** The records that the hazard is linked to. */
-export function HazardLinks({ hazard }: { hazard: Hazard }): ReactElement {
+export function HazardLinks({ hazard, workOrders }: { hazard: Hazard; workOrders: WorkOrder[] }): ReactElement {
   const t = useTranslate();
-  const workOrders = useLinkedRecords('work_order', { hazardId: hazard.id }).items;
   return (
     <ListCard>
       {hazard.equipmentId !== null && <EquipmentLinkRow equipmentId={hazard.equipmentId} />}

@@ -3,9 +3,8 @@ import { getOrderCreationDate } from '@plant-safety/domain/maintenance-plans/mai
 import type { MaintenancePlan } from '@plant-safety/domain/maintenance-plans/maintenance-plan-schema';
 import { isWorkOrderOpen } from '@plant-safety/domain/work-orders/work-order-status';
 import { router } from 'expo-router';
-import Archive from 'lucide-react-native/icons/archive';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslate } from '../../session/use-account';
 import { useLinkedRecords } from '../../session/use-online-query';
 import { useCurrentUser } from '../../session/use-records';
@@ -13,13 +12,12 @@ import { useTimeFormatter } from '../../session/use-time-formatter';
 import { Badge } from '../../ui/badge';
 import { ListCard } from '../../ui/card';
 import { FactList } from '../../ui/fact-list';
-import { goBack } from '../../ui/navigation';
 import { Notice } from '../../ui/notice';
-import { ArchiveSheet } from '../../ui/records/archive-sheet';
 import { RecordHeading } from '../../ui/records/record-heading';
 import { RECORD_ICONS } from '../../ui/records/record-icons';
 import { RecordLoader } from '../../ui/records/record-loader';
 import { OverdueNotice } from '../../ui/records/record-notices';
+import { useArchiveAction } from '../../ui/records/use-archive-action';
 import { Screen } from '../../ui/screens/screen';
 import { joinFacts } from '../../ui/text';
 import { EquipmentLinkRow } from '../equipment/equipment-rows';
@@ -44,25 +42,22 @@ function MaintenancePlanDetail({ plan }: { plan: MaintenancePlan }): ReactElemen
   const t = useTranslate();
   const { formatDueDay } = useTimeFormatter();
   const workOrders = useLinkedRecords('work_order', { maintenancePlanId: plan.id });
-  const [isArchiveSheetOpen, setIsArchiveSheetOpen] = useState(false);
+  const archiveAction = useArchiveAction({
+    recordType: 'maintenance_plan',
+    recordId: plan.id,
+    title: t('maintenancePlans.archive'),
+    text: t('maintenancePlans.archiveText'),
+  });
   const isActive = plan.archivedAt === null;
   const canEdit = canEditMaintenancePlans(useCurrentUser()) && isActive;
-  const editItems = [
-    {
-      label: t('maintenancePlans.edit'),
-      icon: Pencil,
-      onPress: () => router.push(`/maintenance-plans/${plan.id}/edit`),
-    },
-    {
-      label: t('maintenancePlans.archive'),
-      icon: Archive,
-      isDestructive: true,
-      onPress: () => setIsArchiveSheetOpen(true),
-    },
-  ];
+  const editItem = {
+    label: t('maintenancePlans.edit'),
+    icon: Pencil,
+    onPress: () => router.push(`/maintenance-plans/${plan.id}/edit`),
+  };
 
   return (
-    <Screen title={t('maintenancePlans.plan')} menuItems={canEdit ? editItems : []}>
+    <Screen title={t('maintenancePlans.plan')} menuItems={canEdit ? [editItem, archiveAction.menuItem] : []}>
       <RecordHeading
         title={plan.title}
         subtitle={joinFacts(formatInterval(plan.intervalDays, t), isActive && formatDueDay(plan.nextDueOn))}
@@ -76,16 +71,7 @@ function MaintenancePlanDetail({ plan }: { plan: MaintenancePlan }): ReactElemen
         <EquipmentLinkRow equipmentId={plan.equipmentId} />
       </ListCard>
       <WorkOrderSection workOrders={workOrders} emptyText={t('maintenancePlans.detail.noOrders')} />
-      {isArchiveSheetOpen && (
-        <ArchiveSheet
-          recordType="maintenance_plan"
-          recordId={plan.id}
-          title={t('maintenancePlans.archive')}
-          text={t('maintenancePlans.archiveText')}
-          onArchived={goBack}
-          onClose={() => setIsArchiveSheetOpen(false)}
-        />
-      )}
+      {archiveAction.sheet}
     </Screen>
   );
 }

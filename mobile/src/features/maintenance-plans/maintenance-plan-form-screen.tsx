@@ -6,10 +6,11 @@ import {
   type MaintenancePlanKind,
 } from '@plant-safety/domain/maintenance-plans/maintenance-plan-schema';
 import { versionFields } from '@plant-safety/domain/records/field-schemas';
-import type { LocalDate } from '@plant-safety/domain/time/plant-time';
+import { addDays, type LocalDate } from '@plant-safety/domain/time/plant-time';
 import type { ReactElement } from 'react';
 import { useTranslate } from '../../session/use-account';
 import { useSaveRecord } from '../../session/use-save-record';
+import { useTimeFormatter } from '../../session/use-time-formatter';
 import { ChipBar } from '../../ui/chips';
 import { ChoiceField } from '../../ui/forms/choice-field';
 import { DateField } from '../../ui/forms/date-time-fields';
@@ -65,7 +66,10 @@ function KindField(binding: FieldBinding<MaintenancePlanKind>): ReactElement {
   );
 }
 
-function IntervalField(binding: FieldBinding<string>): ReactElement {
+function IntervalField({
+  onPresetSelect,
+  ...binding
+}: FieldBinding<string> & { onPresetSelect(intervalDays: string): void }): ReactElement {
   const t = useTranslate();
   const options = COMMON_INTERVAL_DAYS.map((dayCount) => ({
     value: String(dayCount),
@@ -79,7 +83,7 @@ function IntervalField(binding: FieldBinding<string>): ReactElement {
         keyboardType="number-pad"
         {...binding}
       />
-      <ChipBar options={options} value={binding.value} onChange={binding.onChange} />
+      <ChipBar options={options} value={binding.value} onChange={onPresetSelect} />
     </>
   );
 }
@@ -87,6 +91,7 @@ function IntervalField(binding: FieldBinding<string>): ReactElement {
 function MaintenancePlanForm(props: PlanFormProps): ReactElement {
   const { title, plan, equipmentId } = props;
   const t = useTranslate();
+  const { today } = useTimeFormatter();
   const savePlan = useSaveRecord('maintenance_plan', plan);
   const { form, controller } = useSchemaForm({
     defaultValues: getDefaultValues(props),
@@ -100,6 +105,15 @@ function MaintenancePlanForm(props: PlanFormProps): ReactElement {
       showSuccessToast(t('common.saved'));
     },
   });
+
+  /** A statutory inspection gets no default date, because its last certificate sets that. */
+  function selectPresetInterval(intervalDays: string): void {
+    const { kind, nextDueOn } = form.state.values;
+    form.setFieldValue('intervalDays', intervalDays);
+    if (kind === 'preventive' && nextDueOn === null)
+      form.setFieldValue('nextDueOn', addDays(today, Number(intervalDays)));
+  }
+
   return (
     <FormScreen title={title} controller={controller}>
       {!plan && <form.Field name="equipmentId">{(field) => <EquipmentField {...bindField(field)} />}</form.Field>}
@@ -107,7 +121,9 @@ function MaintenancePlanForm(props: PlanFormProps): ReactElement {
         {(field) => <TextField label={t('maintenancePlans.form.title')} {...bindField(field)} />}
       </form.Field>
       <form.Field name="kind">{(field) => <KindField {...bindField(field)} />}</form.Field>
-      <form.Field name="intervalDays">{(field) => <IntervalField {...bindField(field)} />}</form.Field>
+      <form.Field name="intervalDays">
+        {(field) => <IntervalField onPresetSelect={selectPresetInterval} {...bindField(field)} />}
+      </form.Field>
       <form.Field name="nextDueOn">
         {(field) => <DateField label={t('maintenancePlans.form.nextDueOn')} {...bindField(field)} />}
       </form.Field>

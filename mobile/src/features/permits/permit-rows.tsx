@@ -97,17 +97,17 @@ export function ActiveWorkRow({ permit }: { permit: Permit }): ReactElement {
   return (
     <ListRow
       title={permit.description}
+      subtitle={joinFacts(t(`permits.types.${permit.type}`), area?.name)}
       leading={<PermitIcon permit={permit} now={now} />}
-      hasChevron={false}
-      onPress={() => openRecord('permit', permit.id)}
-    >
-      <BadgeLine text={joinFacts(t(`permits.types.${permit.type}`), area?.name)}>
-        {isWorkStopped(permit, now) ? (
+      trailing={
+        isWorkStopped(permit, now) ? (
           <PermitStateBadge permit={permit} now={now} />
         ) : (
           <Badge tone={isUrgent ? 'warning' : 'neutral'} label={detail} />
-        )}
-      </BadgeLine>
-    </ListRow>
+        )
+      }
+      hasChevron={false}
+      onPress={() => openRecord('permit', permit.id)}
+    />
   );
 }

@@ -3,7 +3,6 @@ import { canEditRiskPoints } from '@plant-safety/domain/risk-points/risk-point-p
 import type { RiskPoint } from '@plant-safety/domain/risk-points/risk-point-schema';
 import { canEditRoutes } from '@plant-safety/domain/routes/route-permissions';
 import { router } from 'expo-router';
-import Archive from 'lucide-react-native/icons/archive';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RouteOff from 'lucide-react-native/icons/route-off';
 import { useState, type ReactElement } from 'react';
@@ -13,11 +12,10 @@ import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
 import { compareNames } from '../../ui/compare-text';
 import { ListSection } from '../../ui/list-section';
-import { goBack } from '../../ui/navigation';
 import { Notice } from '../../ui/notice';
-import { ArchiveSheet } from '../../ui/records/archive-sheet';
 import { RecordHeading } from '../../ui/records/record-heading';
 import { RecordLoader } from '../../ui/records/record-loader';
+import { useArchiveAction } from '../../ui/records/use-archive-action';
 import { Screen, ScreenFooter } from '../../ui/screens/screen';
 import { Section } from '../../ui/section';
 import { joinFacts } from '../../ui/text';
@@ -68,13 +66,18 @@ function RiskPointDetail({ riskPoint }: { riskPoint: RiskPoint }): ReactElement 
   const area = useStoredRecord('area', riskPoint.areaId);
   const owner = useStoredRecord('user', riskPoint.ownerId);
   const needsRoute = isUncovered(riskPoint, useActiveRouteCounts());
-  const [sheetName, setSheetName] = useState<'route' | 'archive' | null>(null);
-  const closeSheet = (): void => setSheetName(null);
+  const [isRouteSheetOpen, setIsRouteSheetOpen] = useState(false);
+  const archiveAction = useArchiveAction({
+    recordType: 'risk_point',
+    recordId: riskPoint.id,
+    title: t('riskPoints.archive'),
+    text: t('riskPoints.archiveText'),
+  });
   const isActive = riskPoint.archivedAt === null;
 
   const menuItems = [
     { label: t('riskPoints.edit'), icon: Pencil, onPress: () => router.push(`/risk-points/${riskPoint.id}/edit`) },
-    { label: t('riskPoints.archive'), icon: Archive, isDestructive: true, onPress: () => setSheetName('archive') },
+    archiveAction.menuItem,
   ];
   const footer = (
     <ScreenFooter>
@@ -84,7 +87,7 @@ function RiskPointDetail({ riskPoint }: { riskPoint: RiskPoint }): ReactElement 
           fill
           variant={needsRoute ? 'primary' : 'tinted'}
           label={t('riskPoints.addToRoute.title')}
-          onPress={() => setSheetName('route')}
+          onPress={() => setIsRouteSheetOpen(true)}
         />
       )}
     </ScreenFooter>
@@ -111,17 +114,8 @@ function RiskPointDetail({ riskPoint }: { riskPoint: RiskPoint }): ReactElement 
       )}
       <RiskScoreCard likelihood={riskPoint.likelihood} severity={riskPoint.severity} />
       <RiskPointSections riskPoint={riskPoint} />
-      {sheetName === 'route' && <AddToRouteSheet riskPoint={riskPoint} onClose={closeSheet} />}
-      {sheetName === 'archive' && (
-        <ArchiveSheet
-          recordType="risk_point"
-          recordId={riskPoint.id}
-          title={t('riskPoints.archive')}
-          text={t('riskPoints.archiveText')}
-          onArchived={goBack}
-          onClose={closeSheet}
-        />
-      )}
+      {isRouteSheetOpen && <AddToRouteSheet riskPoint={riskPoint} onClose={() => setIsRouteSheetOpen(false)} />}
+      {archiveAction.sheet}
     </Screen>
   );
 }

@@ -13,6 +13,7 @@ import { useSession } from '../../session/use-session';
 import { Button, IconButton } from '../../ui/button';
 import { CardList } from '../../ui/card-list';
 import { Column } from '../../ui/layout';
+import { ListToolbar } from '../../ui/list-toolbar';
 import { Notice } from '../../ui/notice';
 import { RECORD_ICONS } from '../../ui/records/record-icons';
 import { Screen } from '../../ui/screens/screen';
@@ -106,10 +107,10 @@ function RiskRegister({ riskPoints }: { riskPoints: RiskPoint[] }): ReactElement
   const hasMatrix = search === '';
   return (
     <>
-      <Column style={{ paddingHorizontal: spacing.lg, paddingBottom: spacing.md }}>
+      <ListToolbar>
         <SearchField placeholder={t('riskPoints.searchPlaceholder')} value={search} onChange={setSearch} />
         <AreaChipBar value={areaId} onChange={setAreaId} />
-      </Column>
+      </ListToolbar>
       <RiskLevelList key={String(hasMatrix)} riskPoints={matches} hasMatrix={hasMatrix} />
     </>
   );

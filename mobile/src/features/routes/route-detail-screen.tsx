@@ -2,20 +2,18 @@ import { canEditRoutes } from '@plant-safety/domain/routes/route-permissions';
 import { isRouteActive } from '@plant-safety/domain/routes/route-schedule';
 import type { Route } from '@plant-safety/domain/routes/route-schema';
 import { router } from 'expo-router';
-import Archive from 'lucide-react-native/icons/archive';
 import Pause from 'lucide-react-native/icons/pause';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslate } from '../../session/use-account';
-import { useCurrentUser, useStoredRecord } from '../../session/use-records';
+import { useCurrentUser, useStoredRecord, useStoredRecords } from '../../session/use-records';
 import { useSaveRecord } from '../../session/use-save-record';
 import { FactList } from '../../ui/fact-list';
 import { ListSection } from '../../ui/list-section';
-import { goBack } from '../../ui/navigation';
-import { ArchiveSheet } from '../../ui/records/archive-sheet';
 import { RecordHeading } from '../../ui/records/record-heading';
 import { RecordLoader } from '../../ui/records/record-loader';
+import { useArchiveAction } from '../../ui/records/use-archive-action';
 import { ActionFooter } from '../../ui/screens/action-footer';
 import { Screen } from '../../ui/screens/screen';
 import { joinFacts } from '../../ui/text';
@@ -30,9 +28,15 @@ function RouteDetail({ route }: { route: Route }): ReactElement {
   const t = useTranslate();
   const formatNames = useUserNameFormatter();
   const area = useStoredRecord('area', route.areaId);
+  const rounds = useStoredRecords('round').filter(({ routeId }) => routeId === route.id);
   const saveRoute = useSaveRecord('route', route);
   const labelsMenuItem = useRouteLabelsMenuItem(route);
-  const [isArchiveSheetOpen, setIsArchiveSheetOpen] = useState(false);
+  const archiveAction = useArchiveAction({
+    recordType: 'route',
+    recordId: route.id,
+    title: t('routes.archive'),
+    text: t('routes.archiveText'),
+  });
   const canEdit = canEditRoutes(useCurrentUser()) && route.archivedAt === null;
   const assigneeNames = formatNames(...route.assigneeIds);
   const editButton = { label: t('routes.edit'), icon: Pencil, onPress: () => router.push(`/routes/${route.id}/edit`) };
@@ -46,19 +50,14 @@ function RouteDetail({ route }: { route: Route }): ReactElement {
           icon: route.paused ? Play : Pause,
           onPress: () => saveRoute({ paused: !route.paused }),
         },
-        canEdit && {
-          label: t('routes.archive'),
-          icon: Archive,
-          isDestructive: true,
-          onPress: () => setIsArchiveSheetOpen(true),
-        },
+        canEdit && archiveAction.menuItem,
       ]}
       footer={canEdit && <ActionFooter buttons={[editButton]} />}
     >
       <RecordHeading title={route.name} subtitle={joinFacts(area?.name, formatSchedule(route, t))}>
         <RouteStateBadge route={route} />
       </RecordHeading>
-      {isRouteActive(route) && <NextRoundNotice schedule={route} />}
+      {isRouteActive(route) && <NextRoundNotice schedule={route} rounds={rounds} />}
       <FactList facts={[{ label: t('routes.assignees'), value: assigneeNames || t('routes.supervisorsOnly') }]} />
       <ListSection title={t('routes.checkpoints')}>
         {route.checkpoints.map((checkpoint, index) => (
@@ -66,16 +65,7 @@ function RouteDetail({ route }: { route: Route }): ReactElement {
         ))}
       </ListSection>
       <CheckpointLinks sources={route.checkpoints} />
-      {isArchiveSheetOpen && (
-        <ArchiveSheet
-          recordType="route"
-          recordId={route.id}
-          title={t('routes.archive')}
-          text={t('routes.archiveText')}
-          onArchived={goBack}
-          onClose={() => setIsArchiveSheetOpen(false)}
-        />
-      )}
+      {archiveAction.sheet}
     </Screen>
   );
 }

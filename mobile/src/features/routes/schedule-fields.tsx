@@ -1,5 +1,7 @@
+import type { Round } from '@plant-safety/domain/rounds/round-schema';
 import { findNextPeriod, type Schedule } from '@plant-safety/domain/routes/route-schedule';
 import { FREQUENCIES, INTERVAL_HOURS } from '@plant-safety/domain/routes/route-schema';
+import { addDuration, MINUTE_MS } from '@plant-safety/domain/time/instant';
 import { useStore } from '@tanstack/react-form';
 import Calendar from 'lucide-react-native/icons/calendar';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -12,17 +14,33 @@ import { TimeField } from '../../ui/forms/date-time-fields';
 import { bindField } from '../../ui/forms/field-frame';
 import { SelectField } from '../../ui/forms/select-field';
 import type { FormApi } from '../../ui/forms/use-schema-form';
+import { openRecord } from '../../ui/navigation';
 import { Notice } from '../../ui/notice';
 import { listWeekdayNames } from './route-text';
 import type { RouteValues } from './route-values';
 
-export function NextRoundNotice({ schedule }: { schedule: Schedule }): ReactElement | null {
+interface NextRoundNoticeProps {
+  schedule: Schedule;
+  /** The stored rounds of a saved route. A period whose round is done is skipped, and a press opens the next round. */
+  rounds?: Round[];
+}
+
+export function NextRoundNotice({ schedule, rounds = [] }: NextRoundNoticeProps): ReactElement | null {
   const t = useTranslate();
   const { now, formatDateTime } = useTimeFormatter();
-  const period = findNextPeriod(schedule, usePlant(), now);
-  return period ? (
-    <Notice tone="brand" icon={CalendarClock} title={t('routes.nextDue', { time: formatDateTime(period.dueAt) })} />
-  ) : null;
+  const doneRound = rounds.find(({ state, dueAt }) => state === 'done' && dueAt > now);
+  // A period includes the whole minute of its due time.
+  const period = findNextPeriod(schedule, usePlant(), doneRound ? addDuration(doneRound.dueAt, MINUTE_MS) : now);
+  if (!period) return null;
+  const nextRound = rounds.find(({ state, dueAt }) => state !== 'cancelled' && dueAt === period.dueAt);
+  return (
+    <Notice
+      tone="brand"
+      icon={CalendarClock}
+      title={t('routes.nextDue', { time: formatDateTime(period.dueAt) })}
+      onPress={nextRound && (() => openRecord('round', nextRound.id))}
+    />
+  );
 }
 
 export function ScheduleFields({ form }: { form: FormApi<RouteValues> }): ReactElement {

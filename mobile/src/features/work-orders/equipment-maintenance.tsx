@@ -8,9 +8,9 @@ import { useLinkedRecords, useOnlineQuery } from '../../session/use-online-query
 import { useCurrentUser } from '../../session/use-records';
 import { usePlantState } from '../../session/use-session';
 import { useTimeFormatter } from '../../session/use-time-formatter';
-import { Card, ListCard } from '../../ui/card';
+import { Card } from '../../ui/card';
 import { Row } from '../../ui/layout';
-import { Section } from '../../ui/section';
+import { ListSection } from '../../ui/list-section';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/theme';
 import { openMaintenancePlanForm } from '../maintenance-plans/maintenance-plan-navigation';
@@ -72,18 +72,15 @@ function EquipmentPlans({ equipment }: { equipment: Equipment }): ReactElement {
     onPress: () => openMaintenancePlanForm({ equipmentId: equipment.id }),
   };
   return (
-    <Section title={t('maintenancePlans.title')} link={canAdd ? addLink : undefined}>
-      <ListCard>
-        {plans.map((plan) => (
-          <MaintenancePlanLinkRow key={plan.id} plan={plan} />
-        ))}
-      </ListCard>
-      {plans.length === 0 && (
-        <Card>
-          <Text color="textSecondary">{t('workOrders.equipment.noPlans')}</Text>
-        </Card>
-      )}
-    </Section>
+    <ListSection
+      title={t('maintenancePlans.title')}
+      link={canAdd ? addLink : undefined}
+      emptyText={t('workOrders.equipment.noPlans')}
+    >
+      {plans.map((plan) => (
+        <MaintenancePlanLinkRow key={plan.id} plan={plan} />
+      ))}
+    </ListSection>
   );
 }
 

@@ -22,7 +22,11 @@ import { spacing } from '../../ui/theme';
 const COMMON_LABOUR_HOURS = [0.5, 1, 2, 3, 4, 8];
 const MAX_RECENT_PART_COUNT = 4;
 
-export function LabourHoursField(binding: FieldBinding<string>): ReactElement {
+/** With `hasLoggedHours`, the label asks for further hours, so that nobody enters the total again. */
+export function LabourHoursField({
+  hasLoggedHours,
+  ...binding
+}: FieldBinding<string> & { hasLoggedHours: boolean }): ReactElement {
   const t = useTranslate();
   const options = COMMON_LABOUR_HOURS.map((hours) => ({
     value: formatDecimal(hours),
@@ -30,7 +34,12 @@ export function LabourHoursField(binding: FieldBinding<string>): ReactElement {
   }));
   return (
     <>
-      <NumberField label={t('workOrders.log.labourHours')} unit={t('workOrders.log.hourUnit')} {...binding} />
+      <NumberField
+        label={t(hasLoggedHours ? 'workOrders.log.moreHours' : 'workOrders.log.labourHours')}
+        hint={hasLoggedHours ? t('common.optional') : undefined}
+        unit={t('workOrders.log.hourUnit')}
+        {...binding}
+      />
       <ChipBar options={options} value={binding.value} onChange={binding.onChange} />
     </>
   );

@@ -5,6 +5,7 @@ import {
   MAX_PART_COUNT,
   workOrderCompletionSchema,
   workOrderEntryInputSchema,
+  type WorkOrder,
 } from '@plant-safety/domain/work-orders/work-order-schema';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
@@ -38,10 +39,10 @@ function toWorkLogInput(values: WorkLogValues): unknown {
 
 function LabourAndPartsFields({
   form,
-  equipmentId,
+  workOrder,
 }: {
   form: FormApi<WorkLogValues>;
-  equipmentId: string;
+  workOrder: WorkOrder;
 }): ReactElement {
   const t = useTranslate();
 
@@ -61,14 +62,16 @@ function LabourAndPartsFields({
 
   return (
     <>
-      <form.Field name="labourHours">{(field) => <LabourHoursField {...bindField(field)} />}</form.Field>
+      <form.Field name="labourHours">
+        {(field) => <LabourHoursField hasLoggedHours={workOrder.labourHours > 0} {...bindField(field)} />}
+      </form.Field>
       <form.Field name="parts">
         {({ state: { value: parts }, pushValue, removeValue }) => (
           <FieldFrame label={t('workOrders.log.parts')}>
             {parts.map((_part, index) => renderPart(index, () => removeValue(index)))}
             {parts.length < MAX_PART_COUNT && (
               <PartSuggestions
-                equipmentId={equipmentId}
+                equipmentId={workOrder.equipmentId}
                 addedNames={parts.map((part) => part.name)}
                 onAdd={(name) => pushValue({ name, qty: '1' })}
               />
@@ -100,7 +103,7 @@ export function WorkOrderEntrySheet({ workOrder, onClose }: WorkOrderSheetProps)
       controller={controller}
       onClose={onClose}
     >
-      <LabourAndPartsFields form={form} equipmentId={workOrder.equipmentId} />
+      <LabourAndPartsFields form={form} workOrder={workOrder} />
     </FormSheet>
   );
 }
@@ -141,7 +144,7 @@ export function WorkOrderCompletionSheet({ workOrder, onClose }: WorkOrderSheetP
           text={workOrder.parts.map((part) => t('workOrders.log.part', part)).join(t('common.listSeparator'))}
         />
       )}
-      <LabourAndPartsFields form={form} equipmentId={workOrder.equipmentId} />
+      <LabourAndPartsFields form={form} workOrder={workOrder} />
       <form.Field name="note">
         {(field) => (
           <TextField label={t('workOrders.work.note')} hint={t('common.optional')} multiline {...bindField(field)} />

@@ -25,6 +25,7 @@ import { WorkOrderEntries } from './work-order-entries';
 import { WorkOrderLinks } from './work-order-links';
 import { WorkOrderNotices } from './work-order-notices';
 import { WorkOrderProgress } from './work-order-progress';
+import { findCompletionNote } from './work-order-text';
 
 function getNextStep(workOrder: WorkOrder, users: User[]): { messageKey: MessageKey; actors: User[] } {
   switch (workOrder.state) {
@@ -60,7 +61,6 @@ function WorkOrderDetail({ workOrder }: { workOrder: WorkOrder }): ReactElement 
   const { buttons, menuItems, sheet } = useWorkOrderActions(workOrder);
   const waitingText = useWaitingText(workOrder);
   const deadline = getWorkOrderDeadline(workOrder);
-  const completionNote = workOrder.completedAt && history.findLast(({ action }) => action === 'completed')?.note;
 
   return (
     <Screen
@@ -85,7 +85,7 @@ function WorkOrderDetail({ workOrder }: { workOrder: WorkOrder }): ReactElement 
           <PhotoCover label={t('workOrders.detail.after')} urls={completionPhotoUrls} />
         </Row>
       )}
-      <FactList facts={[{ label: t('workOrders.detail.completionNote'), value: completionNote }]} />
+      <FactList facts={[{ label: t('workOrders.detail.completionNote'), value: findCompletionNote(workOrder) }]} />
       <WorkOrderLinks workOrder={workOrder} />
       <WorkOrderEntries workOrder={workOrder} />
       <Timeline history={history} getMessageKey={(action) => `workOrders.events.${action}`} />

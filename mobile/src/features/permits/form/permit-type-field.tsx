@@ -1,18 +1,17 @@
 import { PERMIT_TYPES, type PermitType } from '@plant-safety/domain/permits/permit-schema';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useTranslate } from '../../../session/use-account';
 import { ListCard } from '../../../ui/card';
 import { FieldFrame, type FieldBinding } from '../../../ui/forms/field-frame';
 import { IconTile } from '../../../ui/icon';
 import { Row } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
-import { MAX_FONT_SCALE, Text } from '../../../ui/text';
+import { scaleTextWidth, Text } from '../../../ui/text';
 import { createThemedStyles, radius, spacing } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
 import { PERMIT_TYPE_ICONS } from '../permit-badges';
 
-// Times the font scale, so that large text gets one column.
+// Two columns fit in 320 pt. Large text gets one.
 const MIN_OPTION_WIDTH = 136;
 
 /** A grid of the eight types, which collapses to the chosen one. */
@@ -24,7 +23,7 @@ export function PermitTypeField({
 }: FieldBinding<PermitType | null> & { isFixed: boolean }): ReactElement {
   const t = useTranslate();
   const styles = useStyles();
-  const minWidth = MIN_OPTION_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const minWidth = scaleTextWidth(MIN_OPTION_WIDTH);
   const label = t('permits.form.type');
   if (value !== null) {
     return (
