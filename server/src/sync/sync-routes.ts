@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { HttpApp } from '../http/route-types';
+import { ChangeCache } from './change-cache';
 import { readDelta, readSnapshot } from './change-feed';
 import type { ChangeListener } from './change-listener';
 import { createEventStream } from './event-stream';
@@ -12,9 +13,11 @@ const changeQuerySchema = z.object({
 });
 
 export function registerSyncRoutes(app: HttpApp, changeListener: ChangeListener): void {
+  const cache = new ChangeCache();
+
   app.get('/changes', { schema: { querystring: changeQuerySchema } }, (request) => {
     const { cursor } = request.query;
-    return request.runRead((context) => (cursor ? readDelta(context, Number(cursor)) : readSnapshot(context)));
+    return request.runRead((context) => (cursor ? readDelta(context, Number(cursor), cache) : readSnapshot(context)));
   });
 
   app.get('/events', { compress: false, exposeHeadRoute: false }, async (request, reply) => {

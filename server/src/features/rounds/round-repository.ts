@@ -2,7 +2,8 @@ import type { Page } from '@plant-safety/domain/records/list-schemas';
 import { DRIFT_READING_COUNT } from '@plant-safety/domain/rounds/reading-limits';
 import type { Result, Round, RoundFilter } from '@plant-safety/domain/rounds/round-schema';
 import { addDuration, DAY_MS, type Instant } from '@plant-safety/domain/time/instant';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import type { User } from '@plant-safety/domain/users/user-schema';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { jsonTimeColumns } from '../../database/history-repository';
 import { selectPage } from '../../database/pagination';
 import { bindOpaqueValue } from '../../database/prepared-statements';
@@ -45,16 +46,24 @@ export function listRounds(transaction: Transaction, filter: RoundFilter): Promi
   return selectPage(selectRounds(transaction), filter, { timeColumn: 'dueAt', searchExpressions: ['routeName'] });
 }
 
+function matchUserRoutes({ id, areaIds }: User): RawBuilder<boolean> {
+  if (areaIds.length === 0) return sql`true`;
+  return sql`(
+    routes.area_id = any(${bindOpaqueValue(areaIds, 'uuid[]')}::uuid[])
+    or routes.id in (select route_id from route_assignees where user_id = ${id})
+  )`;
+}
+
+/** Users with equal hashes have the same rounds in their working sets. */
+export function selectUserRouteHash(user: User): RawBuilder<string | null> {
+  return sql`(select encode(sha256(string_agg(uuid_send(id), '' order by id)), 'base64') from routes where ${matchUserRoutes(user)})`;
+}
+
 /** For the user's routes and areas: the rounds from 24 h back, recent overdue ones, and those that drift detection needs. */
 export function listWorkingSetRounds(
   { transaction, actor, now }: RequestContext,
   changedIds: ChangedIds,
 ): Promise<Round[]> {
-  const areaIds = bindOpaqueValue(actor.areaIds, 'uuid[]');
-  const isUserRoute =
-    actor.areaIds.length === 0
-      ? sql`true`
-      : sql`(routes.area_id = any(${areaIds}::uuid[]) or routes.id in (select route_id from route_assignees where user_id = ${actor.id}))`;
   const hasChangedRound = changedIds
     ? sql`routes.id in (select route_id from rounds where ${matchChangedIds(changedIds)})`
     : sql`true`;
@@ -70,7 +79,7 @@ export function listWorkingSetRounds(
         order by completed_at desc limit ${sql.lit(DRIFT_READING_COUNT - 1)}
       )
     ) as recent
-    where ${isUserRoute} and ${hasChangedRound}
+    where ${matchUserRoutes(actor)} and ${hasChangedRound}
   ))`;
   // The rounds of a route repeat its checkpoints' ids and names, so they compress better when they are adjacent.
   return selectRounds(transaction)
