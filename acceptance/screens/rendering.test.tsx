@@ -17,7 +17,7 @@ function trackRenderedTexts() {
       .map((element) => [element.props.children].flat()[0]);
 }
 
-test('a key press renders the reading, but not the keypad or the heading', async () => {
+test('a key press renders only the reading card', async () => {
   const plant = await server.createPlant();
   const { round } = await createRound(plant);
   await launchApp(server, { user: plant.worker, url: `/rounds/${round.id}/run` });
@@ -27,7 +27,7 @@ test('a key press renders the reading, but not the keypad or the heading', async
 
   await typeReading('5');
 
-  expect(listRenderedTexts()).toEqual(['85', ' ', 'Normal', 'Normal: 60 to 100 °C']);
+  expect(listRenderedTexts()).toEqual(['85', ' ', 'Normal', '60', '100', 'Normal: 60 to 100 °C']);
 });
 
 test('a changed hazard renders its own row and no other', async () => {

@@ -52,11 +52,17 @@ export function listUnfilledRoles(scope: ApprovalScope, directory: PlantDirector
   return listRequiredRoles(scope).filter((role) => listRoleHolders(role, scope.requesterId, directory).length === 0);
 }
 
-/** One holder of each required role, preferably of the area. A person who is already chosen covers further roles. */
+/**
+ * One holder of each required role, preferably of the area and not the plant manager.
+ * A person who is already chosen covers further roles.
+ */
 export function suggestApproverIds(scope: ApprovalScope, areaId: string, directory: PlantDirectory): string[] {
+  const { plantManagerId } = directory.plant;
   const approverIds: string[] = [];
   for (const role of listRequiredRoles(scope)) {
-    const holders = listRoleHolders(role, scope.requesterId, directory);
+    const holders = listRoleHolders(role, scope.requesterId, directory).sort(
+      (first, second) => Number(first.id === plantManagerId) - Number(second.id === plantManagerId),
+    );
     if (holders.some(({ id }) => approverIds.includes(id))) continue;
     const holder =
       holders.find((user) => user.areaIds.includes(areaId)) ??

@@ -82,6 +82,13 @@ describe('approvers', () => {
     expect(listUnfilledRoles({ ...specialDraft, requesterId: officer.id }, directory)).toEqual(['ehs']);
   });
 
+  test('another supervisor is suggested before a plant manager who is also one', () => {
+    const otherSupervisor = buildUser({ roles: ['supervisor'] });
+    const users = [{ ...manager, roles: ['supervisor'] }, otherSupervisor];
+
+    expect(suggestApproverIds(specialDraft, specialDraft.areaId, { ...directory, users })[0]).toBe(otherSupervisor.id);
+  });
+
   test("the area's supervisor is suggested and covers a second role", () => {
     const areaSupervisor = buildUser({ roles: ['supervisor', 'ehs'], areaIds: [specialDraft.areaId] });
     const users = [...directory.users, areaSupervisor];
