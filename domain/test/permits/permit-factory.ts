@@ -5,6 +5,8 @@ import { addDuration, HOUR_MS } from '../../src/time/instant';
 import { toLocalDate } from '../../src/time/plant-time';
 import { buildContext, buildUser, NOW, PLANT_ID } from '../users/user-factory';
 
+const AREA_ID = randomUUID();
+
 export const END_AT = addDuration(NOW, 4 * HOUR_MS);
 
 export const PASSING_GAS_TEST = {
@@ -42,7 +44,7 @@ export function buildPermitInput(overrides = {}) {
     hotWorkZone: 'other',
     description: 'Weld a bracket',
     location: 'Pipe rack',
-    areaId: randomUUID(),
+    areaId: AREA_ID,
     startAt: NOW,
     endAt: END_AT,
     approverIds: [supervisor.id],
