@@ -12,7 +12,9 @@ async function holdRequests(phone, urlPattern) {
   return releaseRequests;
 }
 
-test('the first download shows its progress', async ({ openPhone, t }) => {
+test('the first download shows its progress', async ({ openPhone, logIn, locale, t }) => {
+  // Signing in switches the app to the account's language.
+  await (await logIn('supervisor')).patch('/me', { language: locale });
   const phone = await openPhone(null);
   const releaseRequests = await holdRequests(phone, /\/changes$/);
   await phone.enterText(t('accounts.email'), 'supervisor@example.com');

@@ -40,6 +40,8 @@ test('a PDF that is opened offline downloads after reconnecting', async ({ openP
 
   await phone.setDeviceSettings({ isAirplaneMode: false });
   await expect(phone.page.getByLabel('PDF', { exact: true })).toBeAttached();
+  // Chromium's PDF viewer has no event for its first rendered page.
+  await phone.page.waitForTimeout(1000);
   await phone.captureScreen('training-material');
   await phone.tapControl(t('common.back'));
   await expect(phone.getText(t('training.material.stored'))).toBeVisible();
