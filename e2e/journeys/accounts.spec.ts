@@ -56,8 +56,14 @@ test('a new user creates a plant and its first area', async ({ openPhone, t }) =
 test('a user signs out from the Me tab', async ({ openPhone, t }) => {
   const phone = await openPhone('supervisor', '/notifications');
   await phone.captureScreen('notification-list');
+  await phone.tapControl(t('common.filters.title'));
+  await phone.captureScreen('list-filters');
+  await phone.tapControl(t('common.done'));
   await phone.tapControl(t('accounts.me.title'));
   await phone.captureScreen('account-me');
+  await phone.tapControl('Chen Jie');
+  await phone.captureScreen('account-name');
+  await phone.tapControl(t('common.close'));
   await phone.tapControl(t('accounts.signOut.action'));
   await phone.captureScreen('account-sign-out');
   await phone.tapControl(t('accounts.signOut.action'));

@@ -9,6 +9,11 @@ test('an admin deactivates a user', async ({ openPhone, t }) => {
   await phone.tapControl('Li Wei');
   await phone.captureScreen('user-detail');
   await phone.tapControl(t('common.moreActions'));
+  await phone.tapControl(t('users.resetCode.action'));
+  await phone.getText(t('accounts.reset.code')).waitFor();
+  await phone.captureScreen('user-reset-code');
+  await phone.tapControl(t('common.close'));
+  await phone.tapControl(t('common.moreActions'));
   await phone.tapControl(t('users.deactivate.action'));
   await phone.chooseOption(t('users.deactivate.successor'), 'Zhao Min');
   await phone.captureScreen('user-deactivation');
@@ -20,6 +25,9 @@ test('an admin deactivates a user', async ({ openPhone, t }) => {
 test('an admin renews the invite code', async ({ openPhone, t }) => {
   const phone = await openPhone('admin', '/invite');
   await phone.captureScreen('plant-invite');
+  await phone.tapControl(t('plants.invite.sendByEmail'));
+  await phone.captureScreen('plant-invitation');
+  await phone.tapControl(t('common.close'));
   await phone.tapControl(t('plants.invite.renew'));
 
   await expect(phone.getText(t('plants.invite.renewed'))).toBeVisible();

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { getSuccessPct } from '../dashboard/dashboard-figures';
 import { idSchema, localDateSchema } from '../records/field-schemas';
 import { trainingRecordSchema } from './training-record-schema';
 import { hasValidPass, isTrainingOverdue, TRAINING_STATES, type TrainingStatus } from './training-status';
@@ -65,5 +66,5 @@ export function summarizeAssignments(assignments: readonly TrainingAssignment[])
 
 /** Rounded down, so that 100 means every assignment. Null without assignments. */
 export function getCompletionPercentage({ assignmentCount, passCount }: TrainingCounts): number | null {
-  return assignmentCount === 0 ? null : Math.floor((100 * passCount) / assignmentCount);
+  return getSuccessPct(passCount, assignmentCount - passCount);
 }

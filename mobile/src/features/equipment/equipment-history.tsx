@@ -20,7 +20,9 @@ export function EquipmentInspections({ equipment }: { equipment: Equipment }): R
   return (
     <OnlineListCard
       list={{ ...history, items: sortNewestResultFirst([...resultsById.values()]) }}
-      renderRow={(result) => <ResultRow result={result} onPress={() => openRecord('round', result.roundId)} />}
+      renderRow={(result) => (
+        <ResultRow result={result} hasTag={false} onPress={() => openRecord('round', result.roundId)} />
+      )}
       emptyIcon={RECORD_ICONS.round}
       emptyText={t('rounds.history.emptyText')}
     />

@@ -19,13 +19,14 @@ export function getResultAppearance(result: Result): { icon: IconComponent; colo
 
 export function ResultRow({
   result,
+  hasTag = true,
   onPress,
   children,
-}: PropsWithChildren<{ result: Result; onPress?(): void }>): ReactElement {
+}: PropsWithChildren<{ result: Result; hasTag?: boolean; onPress?(): void }>): ReactElement {
   const t = useTranslate();
   const { formatShortDateTime } = useTimeFormatter();
   const author = useStoredRecord('user', result.userId);
-  const equipment = useStoredRecord('equipment', result.equipmentId);
+  const equipment = useStoredRecord('equipment', hasTag ? result.equipmentId : null);
   return (
     <ListRow
       title={result.checkpointName}
