@@ -1,7 +1,7 @@
 import type { PushToken } from '@plant-safety/domain/accounts/account-schema';
 import type { Instant } from '@plant-safety/domain/time/instant';
 import type { User } from '@plant-safety/domain/users/user-schema';
-import { sql } from 'kysely';
+import { sql, type CompiledQuery } from 'kysely';
 import type { Database, Transaction } from '../../database/tables';
 import { buildScopeExpression, type RequestScope } from '../../database/transaction-context';
 import { selectUsers } from '../users/user-repository';
@@ -12,20 +12,36 @@ export interface StoredSession {
   user: User;
 }
 
+type SessionRow = User & { lastUsedAt: Instant; plantScope?: string };
+
 const plantScopeColumn = buildScopeExpression({
   plantId: sql`users.plant_id::text`,
   userId: sql`users.id::text`,
   roles: sql`array_to_string(users.roles, ',')`,
 }).as('plantScope');
 
-/** One statement does both, which saves a round trip in every request. */
-export async function findSessionAndEnterScope(transaction: Transaction, tokenHash: string, scope: RequestScope): Promise<StoredSession | undefined> {
-  const row = await selectUsers(transaction)
+/** Compiled once, because every request runs one of them. */
+const sessionQueries: Partial<Record<RequestScope, CompiledQuery<SessionRow>>> = {};
+
+/** The only parameter is the token hash. */
+function compileSessionQuery(transaction: Transaction, scope: RequestScope): CompiledQuery<SessionRow> {
+  return selectUsers(transaction)
     .innerJoin('sessions', 'sessions.userId', 'users.id')
     .select('lastUsedAt')
     .$if(scope === 'plant', (query) => query.select(plantScopeColumn))
-    .where('tokenHash', '=', tokenHash)
-    .executeTakeFirst();
+    .where('tokenHash', '=', '')
+    .compile();
+}
+
+/** One statement does both, which saves a round trip in every request. */
+export async function findSessionAndEnterScope(
+  transaction: Transaction,
+  tokenHash: string,
+  scope: RequestScope,
+): Promise<StoredSession | undefined> {
+  const query = (sessionQueries[scope] ??= compileSessionQuery(transaction, scope));
+  const { rows } = await transaction.executeQuery<SessionRow>({ ...query, parameters: [tokenHash] });
+  const [row] = rows;
   if (!row) return undefined;
   const { lastUsedAt, plantScope, ...user } = row;
   return { tokenHash, lastUsedAt, user };
