@@ -7,6 +7,13 @@ const nodeProject = {
   testEnvironmentOptions: { customExportConditions: ['node', 'module-sync'] },
 };
 
+// These contain Flow types, worklets or platform constants. SWC transforms everything else many times faster.
+const BABEL_FILE_PATTERN =
+  '/node_modules/(@?react-native|react-native-(reanimated|worklets|wagmi-charts|redash|zoom-toolkit)|expo|expo-modules-core)/.*\\.[jt]sx?$';
+
+const swcTransform = ['@swc/jest', { jsc: { transform: { react: { runtime: 'automatic' } } } }];
+const swcJsxTransform = ['@swc/jest', { jsc: { ...swcTransform[1].jsc, parser: { syntax: 'ecmascript', jsx: true } } }];
+
 function createAppProject(platform, testPattern) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   const babelTransform = [
@@ -20,7 +27,13 @@ function createAppProject(platform, testPattern) {
     testEnvironment: '<rootDir>/acceptance/support/app-environment.js',
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFilesAfterEnv: ['<rootDir>/acceptance/support/app-setup.ts'],
-    transform: { ...preset.transform, '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },
+    transform: {
+      [BABEL_FILE_PATTERN]: babelTransform,
+      '\\.tsx?$': swcTransform,
+      '\\.m?js$': swcJsxTransform,
+      ...preset.transform,
+    },
+    testEnvironmentOptions: { platform },
     transformIgnorePatterns: [
       '/node_modules/(?!(@?react-native|@?expo|standard-navigation|lucide-react-native|@shopify/flash-list|d3-|internmap))',
     ],

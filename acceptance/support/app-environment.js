@@ -7,8 +7,10 @@ function loadTestServer() {
 }
 
 module.exports = class AppEnvironment extends ReactNativeEnvironment {
-  async setup() {
-    await super.setup();
+  constructor(config, context) {
+    super(config, context);
+    // Babel inlines this variable, and SWC does not.
+    this.global.process.env.EXPO_OS = config.projectConfig.testEnvironmentOptions.platform;
     this.global.loadTestServer = loadTestServer;
     this.global.nodeGlobals = { fetch, FormData, Blob, Response, AbortController, TextDecoder };
   }
