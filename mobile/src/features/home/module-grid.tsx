@@ -21,7 +21,7 @@ export function ModuleGrid({ modules }: { modules: Module[] }): ReactElement {
       {modules.map(({ path, titleKey, icon }) => (
         <Touchable key={path} style={[styles.tile, { width: tileWidth }]} onPress={() => router.push(path)}>
           <IconTile icon={icon} tone="brand" size={44} />
-          <Text variant="label" align="center">
+          <Text variant="label" align="center" style={styles.title}>
             {t(titleKey)}
           </Text>
         </Touchable>
@@ -32,5 +32,6 @@ export function ModuleGrid({ modules }: { modules: Module[] }): ReactElement {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 0, paddingHorizontal: 0, paddingVertical: 6 },
-  tile: { alignItems: 'center', gap: 6, paddingHorizontal: 2, paddingVertical: spacing.sm },
+  tile: { alignItems: 'center', gap: 6, paddingVertical: spacing.sm },
+  title: { maxWidth: '92%' },
 });

@@ -39,7 +39,8 @@ export const roundCommands = {
     updateRecord(round, input, commandContext) {
       const context = getRoundContext(round, commandContext);
       const checkpoint = getCheckpoint(context.route, input.checkpointId);
-      const previousResults = listStoredResults(commandContext.records, round, checkpoint);
+      const previousResults =
+        checkpoint.kind === 'numeric' ? listStoredResults(commandContext.records, round, checkpoint) : [];
       const previousReadings = listReadings(previousResults, checkpoint.unit).map(({ value }) => value);
       return appendResult(round, createResult(round, input, context, previousReadings));
     },
