@@ -25,7 +25,9 @@ export type AccountContext = Omit<RequestContext, 'plantId'>;
 export type RequestScope = 'account' | 'plant';
 
 /** An expression that switches the rest of the transaction from the table owner to the application role. */
-export function buildScopeExpression(scope: Record<'plantId' | 'userId' | 'roles', string | RawBuilder<string>>): RawBuilder<string> {
+export function buildScopeExpression(
+  scope: Record<'plantId' | 'userId' | 'roles', string | RawBuilder<string>>,
+): RawBuilder<string> {
   return sql`concat(
     set_config('role', 'plant_safety_app', true),
     set_config('app.plant_id', ${scope.plantId}, true),

@@ -44,7 +44,9 @@ export function decorateRequests(app: HttpApp, database: Database, clock: Clock)
   });
 
   app.decorateRequest('runAccountWrite', function (getRecord, write) {
-    return runTransaction(this, 'account', 'read committed', (context) => runIdempotentWrite(this, context, getRecord, write));
+    return runTransaction(this, 'account', 'read committed', (context) =>
+      runIdempotentWrite(this, context, getRecord, write),
+    );
   });
 
   app.decorateRequest('runRead', function (read) {

@@ -35,7 +35,10 @@ export function createEventStream(changeListener: ChangeListener, plantId: strin
 
   const unsubscribe = changeListener.subscribe((changedPlantId) => {
     if (changedPlantId !== null && changedPlantId !== plantId) return;
-    invalidationTimer ??= setTimeout(sendInvalidation, getDelayMs(changeListener.countSubscribers(), lastInvalidationMs));
+    invalidationTimer ??= setTimeout(
+      sendInvalidation,
+      getDelayMs(changeListener.countSubscribers(), lastInvalidationMs),
+    );
   });
   const heartbeatTimer = setInterval(() => sendEvent('heartbeat'), HEARTBEAT_INTERVAL_MS);
   const endTimer = setTimeout(() => stream.end(), MAX_STREAM_DURATION_MS);

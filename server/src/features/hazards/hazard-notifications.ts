@@ -5,7 +5,14 @@ import { selectAreaSupervisors } from '@plant-safety/domain/users/user-roles';
 import type { User } from '@plant-safety/domain/users/user-schema';
 import type { MessageKey } from '@plant-safety/locales/translator';
 import type { PlantContext } from '../../database/transaction-context';
-import { listAreaSupervisorIds, listAreaSupervisors, listRoleHolderIds, notifyRecipients, notifyUsers, type NotificationContent } from '../notifications/notification-service';
+import {
+  listAreaSupervisorIds,
+  listAreaSupervisors,
+  listRoleHolderIds,
+  notifyRecipients,
+  notifyUsers,
+  type NotificationContent,
+} from '../notifications/notification-service';
 import { getPlant } from '../plants/plant-repository';
 import { listActiveUsers } from '../users/user-repository';
 
